@@ -3,7 +3,12 @@ import type { LocalDate, SyncedRecord, Timestamp } from "./synced-record";
 export const MIN_GOAL_TARGET = 1;
 export const MAX_GOAL_TARGET = 100;
 
-export const GOAL_TYPES = ["sessionsPerWeek", "minutesPerWeek", "newSpotsPerMonth", "challengesPerMonth"] as const;
+export const GOAL_TYPES = [
+  "sessionsPerWeek",
+  "minutesPerWeek",
+  "newSpotsPerMonth",
+  "challengesPerMonth",
+] as const;
 
 export type GoalType = (typeof GOAL_TYPES)[number];
 

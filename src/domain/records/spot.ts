@@ -3,7 +3,16 @@ import type { SyncedRecord, Timestamp } from "./synced-record";
 export const MAX_SPOT_NAME_LENGTH = 60;
 export const MAX_SPOT_NOTES_LENGTH = 2000;
 
-export const SPOT_TYPES = ["park", "garden", "viewpoint", "waterfront", "urban", "home", "studio", "other"] as const;
+export const SPOT_TYPES = [
+  "park",
+  "garden",
+  "viewpoint",
+  "waterfront",
+  "urban",
+  "home",
+  "studio",
+  "other",
+] as const;
 
 export type SpotType = (typeof SPOT_TYPES)[number];
 
