@@ -1,0 +1,41 @@
+import { createStore } from "zustand/vanilla";
+import type { Coordinates } from "@/domain/records/spot";
+import type { LocationService, Position } from "@/lib/services/location.types";
+
+const GPS_ACCURACY_METRES = 10;
+const CENTRAL_LISBON: Coordinates = { lat: 38.7107, lng: -9.142 };
+
+/** With "pending", a position request never settles. */
+export type LocationOutcome = "success" | "failure" | "pending";
+
+export class FakeLocation implements LocationService {
+  requestCount = 0;
+  readonly store = createStore<{ position: Position; outcome: LocationOutcome }>(() => ({
+    position: { ...CENTRAL_LISBON, accuracyMetres: GPS_ACCURACY_METRES },
+    outcome: "success",
+  }));
+
+  getCurrentPosition = async (): Promise<Position> => {
+    this.requestCount += 1;
+    const { position, outcome } = this.store.getState();
+    switch (outcome) {
+      case "success":
+        return position;
+      case "failure":
+        throw new Error("current location is unavailable");
+      case "pending":
+        return new Promise(() => {});
+    }
+  };
+
+  setPosition(
+    { lat, lng }: Coordinates,
+    accuracyMetres: number | null = GPS_ACCURACY_METRES,
+  ): void {
+    this.store.setState({ position: { lat, lng, accuracyMetres } });
+  }
+
+  setOutcome(outcome: LocationOutcome): void {
+    this.store.setState({ outcome });
+  }
+}
