@@ -1,0 +1,32 @@
+import { Injectable, UnauthorizedException } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import type { AuthContext } from './auth.decorator.js';
+import { AuthTokenEntity } from './entities/auth-token.entity.js';
+import { generateToken, hashToken } from './opaque-token.js';
+
+@Injectable()
+export class TokenService {
+  constructor(private readonly dataSource: DataSource) {}
+
+  async issueToken(userId: string, manager: EntityManager): Promise<string> {
+    const token = generateToken();
+    await manager.insert(AuthTokenEntity, { tokenHash: hashToken(token), userId });
+    return token;
+  }
+
+  async authenticateToken(token: string): Promise<AuthContext> {
+    const storedToken = await this.dataSource.manager.findOneBy(AuthTokenEntity, { tokenHash: hashToken(token) });
+    if (!storedToken) {
+      throw new UnauthorizedException('bearer token is unknown or revoked');
+    }
+    return { userId: storedToken.userId, tokenHash: storedToken.tokenHash };
+  }
+
+  async revokeToken(tokenHash: string): Promise<void> {
+    await this.dataSource.manager.delete(AuthTokenEntity, { tokenHash });
+  }
+
+  async revokeAllTokens(userId: string, manager: EntityManager): Promise<void> {
+    await manager.delete(AuthTokenEntity, { userId });
+  }
+}

@@ -1,0 +1,13 @@
+import { createApplication } from './create-application.js';
+import { createExternalServices } from './external-services.js';
+import { readSettings } from './settings/settings.js';
+import { exitOnSettingsError } from './settings/settings-error.js';
+
+const startServer = async (): Promise<void> => {
+  const settings = readSettings(process.env);
+  const app = await createApplication(settings, createExternalServices());
+  app.enableShutdownHooks();
+  await app.listen(settings.port, settings.host);
+};
+
+await startServer().catch(exitOnSettingsError);

@@ -1,0 +1,16 @@
+import { createHash } from 'node:crypto';
+import type { PhotoSize } from './photos.schemas.js';
+
+const CONTENT_HASH_LENGTH = 16;
+
+export const getUserPrefix = (userId: string): string => `photos/${userId}`;
+
+export const getPhotoPrefix = (userId: string, photoId: string): string => `${getUserPrefix(userId)}/${photoId}`;
+
+/** The content hash makes a retry write the same objects, and keeps different bytes from overwriting them. */
+export const createStorageKey = (userId: string, photoId: string, bytes: Buffer): string => {
+  const contentHash = createHash('sha256').update(bytes).digest('hex').slice(0, CONTENT_HASH_LENGTH);
+  return `${getPhotoPrefix(userId, photoId)}/${contentHash}`;
+};
+
+export const getObjectKey = (storageKey: string, size: PhotoSize): string => `${storageKey}/${size}.jpg`;

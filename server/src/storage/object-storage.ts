@@ -1,0 +1,11 @@
+/** Keys are "/"-separated paths that the server builds from UUIDs and hashes, never from a user's text. */
+export abstract class ObjectStorage {
+  /** Atomic and durable: once it resolves the object survives a crash, and no reader sees a partial object. */
+  abstract putObject(key: string, bytes: Buffer): Promise<void>;
+
+  /** Rejects when no object has `key`. */
+  abstract getObject(key: string): Promise<Buffer>;
+
+  /** Deletes every object whose key starts with `${prefix}/`. Succeeds when there is none. */
+  abstract deleteObjects(prefix: string): Promise<void>;
+}
