@@ -27,3 +27,6 @@ export class NetworkError extends Error {
     this.isTimeout = options.isTimeout ?? false;
   }
 }
+
+export const isUnauthorizedError = (error: unknown): boolean =>
+  error instanceof ApiError && error.status === HTTP_STATUS.unauthorized;

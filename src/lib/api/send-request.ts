@@ -9,41 +9,42 @@ const bufferResponse = async (response: Response): Promise<Response> => {
   return new Response(body === "" ? null : body, { status, headers });
 };
 
-/**
- * Resolves with a fully buffered response, or rejects with a NetworkError. The timeout and
- * `request.signal` reject by themselves, because on Android expo/fetch never settles the read of
- * a body that was interrupted.
- */
-export const sendRequest = (
+const rejectOnAbort = (signal: AbortSignal): Promise<never> =>
+  new Promise((_resolve, reject) => {
+    signal.addEventListener("abort", () => reject(new Error("request was aborted")));
+  });
+
+/** Resolves with a fully buffered response, or rejects with a NetworkError. */
+export const sendRequest = async (
   fetch: Services["fetch"],
   request: Request,
   timeoutMs: number,
-): Promise<Response> =>
-  new Promise((resolve, reject) => {
-    const requestLine = `${request.method} ${new URL(request.url).pathname}`;
-    const controller = new AbortController();
+): Promise<Response> => {
+  const requestLine = `${request.method} ${new URL(request.url).pathname}`;
+  if (request.signal.aborted) {
+    throw new NetworkError(`${requestLine} was aborted`);
+  }
 
-    const timer = setTimeout(() => {
-      failRequest(`timed out after ${timeoutMs} ms`, { isTimeout: true });
-    }, timeoutMs);
-
-    const failRequest = (reason: string, options?: { isTimeout?: true; cause?: unknown }): void => {
-      clearTimeout(timer);
-      reject(new NetworkError(`${requestLine} ${reason}`, options));
-      controller.abort();
-    };
-
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener("abort", abortRequest);
+  try {
+    // On Android, expo/fetch never settles the read of an interrupted body, even after an abort.
+    return await Promise.race([
+      rejectOnAbort(controller.signal),
+      fetch(request, { signal: controller.signal }).then(bufferResponse),
+    ]);
+  } catch (cause) {
     if (request.signal.aborted) {
-      failRequest("was aborted");
-      return;
+      throw new NetworkError(`${requestLine} was aborted`);
     }
-    request.signal.addEventListener("abort", () => failRequest("was aborted"));
-
-    fetch(request, { signal: controller.signal })
-      .then(bufferResponse)
-      .then((response) => {
-        clearTimeout(timer);
-        resolve(response);
-      })
-      .catch((cause: unknown) => failRequest("failed", { cause }));
-  });
+    if (controller.signal.aborted) {
+      throw new NetworkError(`${requestLine} timed out after ${timeoutMs} ms`, { isTimeout: true });
+    }
+    throw new NetworkError(`${requestLine} failed`, { cause });
+  } finally {
+    clearTimeout(timer);
+    request.signal.removeEventListener("abort", abortRequest);
+  }
+};
