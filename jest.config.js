@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   "culori",
   "fractional-indexing",
   "kdbush",
+  "p-timeout",
   "suncalc",
   "supercluster",
 ];
@@ -34,7 +35,10 @@ const sharedConfig = {
 
 const screenConfig = {
   ...sharedConfig,
-  setupFilesAfterEnv: ["<rootDir>/test/setup/mock-native-modules.ts"],
+  setupFilesAfterEnv: [
+    "<rootDir>/test/setup/mock-native-modules.ts",
+    "<rootDir>/test/setup/fake-clock.ts",
+  ],
 };
 
 module.exports = {

@@ -7,3 +7,11 @@ export const RADIUS = { image: 2, control: 4, sheet: 12 } as const;
 export const BORDER_WIDTH = 1.5;
 
 export const MIN_TOUCH_TARGET = 44;
+
+/** Gutters on a phone; a centred column of readable width on a tablet. */
+export const CONTENT_COLUMN = {
+  width: "100%",
+  maxWidth: 680,
+  alignSelf: "center",
+  paddingHorizontal: SCREEN_GUTTER,
+} as const;

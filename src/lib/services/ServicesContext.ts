@@ -1,12 +1,7 @@
-import { createContext, useContext } from "react";
+import { createContext } from "react";
+import { useRequiredContext } from "@/lib/react/useRequiredContext";
 import type { Services } from "./services.types";
 
 export const ServicesContext = createContext<Services | null>(null);
 
-export const useServices = (): Services => {
-  const services = useContext(ServicesContext);
-  if (services === null) {
-    throw new Error("useServices was called outside ServicesContext");
-  }
-  return services;
-};
+export const useServices = (): Services => useRequiredContext(ServicesContext, "ServicesContext");

@@ -1,0 +1,12 @@
+import { ExpoRoot } from "expo-router";
+import type { ReactElement } from "react";
+import { ServicesContext } from "@/lib/services/ServicesContext";
+import type { Services } from "@/lib/services/services.types";
+
+const routeContext = require.context("./app");
+
+export const Root = ({ services }: { services: Services }): ReactElement => (
+  <ServicesContext value={services}>
+    <ExpoRoot context={routeContext} />
+  </ServicesContext>
+);

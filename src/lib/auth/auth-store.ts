@@ -1,0 +1,114 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { type Account, eraseAccountData, openAccount } from "@/lib/account/account";
+import { signOut as revokeToken } from "@/lib/api/generated/sdk.gen";
+import type { SignInResult, User } from "@/lib/api/generated/types.gen";
+import { PREMIUM_UNTIL } from "@/lib/billing/entitlement";
+import type { Database } from "@/lib/database/local-store";
+import { writeDeviceValue } from "@/lib/database/repositories/device-value-repository";
+import { restoreProfile } from "@/lib/database/repositories/profile-repository";
+import type { Services } from "@/lib/services/services.types";
+import { type Credentials, getCredentials, loadCredentials, saveCredentials } from "./credentials";
+
+/** Why the sign-in screen is showing, when the user did not simply sign out. */
+export type SignOutNotice =
+  { reason: "tokenRejected"; email: string } | { reason: "accountDeleted" };
+
+export type AuthState = {
+  restoreStatus: "pending" | "done" | "failed";
+  account: Account | null;
+  signOutNotice: SignOutNotice | null;
+  /** Opens the account of the stored credentials, without the network. */
+  restoreAccount: () => Promise<void>;
+  signIn: (result: SignInResult) => Promise<void>;
+  /** Adopts the token that a password change issued for the open account. */
+  replaceCredentials: (result: SignInResult) => Promise<void>;
+  /** Keeps the account's data on the device. */
+  signOut: () => Promise<void>;
+  /** Signs out of an account that the server has deleted, and erases its data from the device. */
+  eraseAccount: () => Promise<void>;
+};
+
+const storeUser = async (db: Database, user: User): Promise<void> => {
+  await writeDeviceValue(db, PREMIUM_UNTIL, user.premiumUntil);
+  if (user.profile !== null) {
+    await restoreProfile(db, user.profile);
+  }
+};
+
+export const createAuthStore = (services: Services): StoreApi<AuthState> =>
+  createStore<AuthState>((setState, getState) => {
+    const getOpenAccount = (): Account => {
+      const { account } = getState();
+      if (account === null) {
+        throw new Error("no account is signed in");
+      }
+      return account;
+    };
+
+    const closeAccount = async (signOutNotice: SignOutNotice | null): Promise<void> => {
+      const account = getOpenAccount();
+      setState({ account: null, signOutNotice });
+      await services.credentialStore.deleteCredentials();
+      await account.close();
+    };
+
+    const openAccountOf = (credentials: Credentials): Promise<Account> =>
+      openAccount(services, credentials, () => {
+        // Concurrent requests each report the 401; only the first finds the account open.
+        if (getState().account?.user.id === credentials.user.id) {
+          void closeAccount({ reason: "tokenRejected", email: credentials.user.email });
+        }
+      });
+
+    return {
+      restoreStatus: "pending",
+      account: null,
+      signOutNotice: null,
+
+      restoreAccount: async () => {
+        try {
+          const credentials = await loadCredentials(services.credentialStore);
+          const account = credentials && (await openAccountOf(credentials));
+          setState({ restoreStatus: "done", account });
+        } catch (error) {
+          console.warn("restoring the account failed", error);
+          setState({ restoreStatus: "failed" });
+        }
+      },
+
+      signIn: async (result) => {
+        const credentials = getCredentials(result);
+        const account = await openAccountOf(credentials);
+        try {
+          await account.store.write((db) => storeUser(db, result.user), "background");
+          await saveCredentials(services.credentialStore, credentials);
+        } catch (error) {
+          await account.close();
+          throw error;
+        }
+        setState({ account, signOutNotice: null });
+      },
+
+      replaceCredentials: async (result) => {
+        const account = getOpenAccount();
+        const credentials = getCredentials(result);
+        account.api.setConfig({ auth: credentials.token });
+        setState({ account: { ...account, ...credentials } });
+        await saveCredentials(services.credentialStore, credentials);
+      },
+
+      signOut: async () => {
+        // Signing out works offline, so it does not wait for the server.
+        revokeToken({ client: getOpenAccount().api }).catch((error: unknown) => {
+          console.warn("revoking the token failed", error);
+        });
+        await closeAccount(null);
+      },
+
+      eraseAccount: async () => {
+        const userId = getOpenAccount().user.id;
+        await closeAccount({ reason: "accountDeleted" });
+        await eraseAccountData(services, userId);
+      },
+    };
+  });

@@ -1,0 +1,5 @@
+export type LabelledAction = {
+  label: string;
+  onPress: () => void;
+  accessibilityLabel?: string;
+};
