@@ -1,0 +1,78 @@
+import Gem from "lucide-react-native/icons/gem";
+import { type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { PremiumFeature } from "@/domain/premium/plan-limits";
+import { signalPaywallClose } from "@/lib/billing/paywall-signal";
+import { usePlan } from "@/lib/billing/usePlan";
+import { OfflineBanner } from "@/shared/components/offline-banner/OfflineBanner";
+import { useIsOnline } from "@/shared/hooks/useIsOnline";
+import { Banner } from "@/shared/ui/banner/Banner";
+import { Button } from "@/shared/ui/button/Button";
+import { FieldError } from "@/shared/ui/field-error/FieldError";
+import { LinkButton } from "@/shared/ui/link-button/LinkButton";
+import { Screen } from "@/shared/ui/screen/Screen";
+import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
+import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
+import { Text } from "@/shared/ui/text/Text";
+import { PaywallArt } from "../components/paywall-art/PaywallArt";
+import { PlanComparison } from "../components/plan-comparison/PlanComparison";
+import { PlanPicker } from "../components/plan-picker/PlanPicker";
+import { usePlansQuery } from "../hooks/usePlansQuery";
+import { usePurchaseFlow } from "../hooks/usePurchaseFlow";
+
+export const PaywallScreen = ({
+  blockingFeature,
+}: {
+  blockingFeature?: PremiumFeature;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isPremium = usePlan() === "premium";
+  const { data: plans } = usePlansQuery();
+  const { startPurchase, startRestore, isPending, failure } = usePurchaseFlow();
+  const [chosenPlanId, setChosenPlanId] = useState<string>();
+  const selectedPlanId = chosenPlanId ?? plans?.[0]?.id;
+
+  useEffect(() => signalPaywallClose, []);
+
+  return (
+    <Screen>
+      <ScreenHeader exitType="close" />
+      <ScreenScroll>
+        <OfflineBanner message={t("billing.offlineMessage")} />
+        <PaywallArt />
+        <Text role="heading" variant="title">
+          {t("billing.title")}
+        </Text>
+        <PlanComparison blockingFeature={blockingFeature} />
+        {isPremium ? (
+          <Banner
+            icon={Gem}
+            tone="success"
+            title={t("billing.active.title")}
+            message={t("billing.active.message")}
+          />
+        ) : (
+          <PlanPicker selectedPlanId={selectedPlanId} onSelect={setChosenPlanId} />
+        )}
+      </ScreenScroll>
+      {!isPremium && selectedPlanId !== undefined && (
+        <ScreenFooter>
+          <FieldError message={failure && t(`billing.errors.${failure}`)} />
+          <Button
+            label={t("billing.purchase")}
+            isLoading={isPending}
+            isDisabled={!isOnline}
+            onPress={() => startPurchase(selectedPlanId)}
+          />
+          <LinkButton
+            label={t("billing.restore")}
+            isDisabled={isPending || !isOnline}
+            onPress={startRestore}
+          />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+};
