@@ -19,7 +19,6 @@ export const createApplication = async (
     abortOnError: false,
     bodyParser: false,
     bufferLogs: true,
-    return503OnClosing: true,
   });
   app.useLogger(app.get(Logger));
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;

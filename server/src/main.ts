@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { createApplication } from './create-application.js';
 import { createExternalServices } from './external-services.js';
 import { readSettings } from './settings/settings.js';
@@ -8,6 +9,7 @@ const startServer = async (): Promise<void> => {
   const app = await createApplication(settings, createExternalServices());
   app.enableShutdownHooks();
   await app.listen(settings.port, settings.host);
+  Logger.log(`listening on ${await app.getUrl()}`, 'Server');
 };
 
 await startServer().catch(exitOnSettingsError);

@@ -37,7 +37,7 @@ export class AccountDeletionService {
     });
   }
 
-  @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
+  @Cron(CronExpression.EVERY_HOUR, { name: 'purgeDeletedAccounts', waitForCompletion: true })
   async purgeDeletedAccounts(): Promise<void> {
     const cutoff = subHours(new Date(), PURGE_DELAY_HOURS);
     for (const { id } of await this.dataSource.manager.findBy(UserEntity, { deletedAt: LessThanOrEqual(cutoff) })) {

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { Controller, Delete, Get, Header, HttpCode, HttpStatus, Param, Post, StreamableFile } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { Throttle } from '@nestjs/throttler';
@@ -40,7 +39,7 @@ export class AccountController {
   @ApiErrorResponse(HttpStatus.NOT_FOUND, 'The link is unknown or expired.')
   async downloadArchive(@Param('token') token: string): Promise<StreamableFile> {
     const { fileName, stream } = await this.photoArchiveService.openArchive(token);
-    return new StreamableFile(new Readable().wrap(stream), {
+    return new StreamableFile(stream, {
       type: ZIP_MEDIA_TYPE,
       disposition: `attachment; filename="${fileName}"`,
     });

@@ -8,10 +8,11 @@ async function* readEntryLazily(entry: ZipEntry): AsyncGenerator<Buffer> {
 }
 
 /** An entry is read only when the consumer reaches it, so memory does not grow with the archive's size. */
-export const createZipStream = (entries: ZipEntry[]): NodeJS.ReadableStream => {
+export const createZipStream = (entries: ZipEntry[]): Readable => {
   const zip = new JSZip();
   for (const entry of entries) {
     zip.file(entry.fileName, Readable.from(readEntryLazily(entry)), { date: entry.date });
   }
-  return zip.generateNodeStream({ compression: 'STORE', streamFiles: true });
+  // jszip returns a readable-stream 2 object, which is not a node:stream Readable.
+  return new Readable().wrap(zip.generateNodeStream({ compression: 'STORE', streamFiles: true }));
 };

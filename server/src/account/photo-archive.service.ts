@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { Inject, Injectable, NotFoundException } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { addHours } from 'date-fns/addHours';
@@ -15,7 +16,7 @@ import { splitArchive } from './split-archive.js';
 
 const LINK_LIFETIME_HOURS = 24;
 
-type ArchiveDownload = { fileName: string; stream: NodeJS.ReadableStream };
+type ArchiveDownload = { fileName: string; stream: Readable };
 
 @Injectable()
 export class PhotoArchiveService {
@@ -76,7 +77,7 @@ export class PhotoArchiveService {
     return { fileName: archive.fileName, stream: createZipStream(entries) };
   }
 
-  @Cron(CronExpression.EVERY_HOUR)
+  @Cron(CronExpression.EVERY_HOUR, { name: 'deleteExpiredLinks' })
   async deleteExpiredLinks(): Promise<void> {
     await this.dataSource.manager.delete(PhotoArchiveEntity, { expiresAt: LessThanOrEqual(new Date()) });
   }

@@ -41,7 +41,7 @@ export class AttemptLimitService {
     await this.dataSource.manager.delete(AuthAttemptEntity, { id: attemptId });
   }
 
-  @Cron(CronExpression.EVERY_HOUR)
+  @Cron(CronExpression.EVERY_HOUR, { name: 'deleteExpiredAttempts' })
   async deleteExpiredAttempts(): Promise<void> {
     await this.dataSource.manager.delete(AuthAttemptEntity, { expiresAt: LessThanOrEqual(new Date()) });
   }

@@ -69,7 +69,7 @@ export class SignInCodeService {
     }
   }
 
-  @Cron(CronExpression.EVERY_HOUR)
+  @Cron(CronExpression.EVERY_HOUR, { name: 'deleteExpiredCodes' })
   async deleteExpiredCodes(): Promise<void> {
     await this.dataSource.manager.delete(SignInCodeEntity, { expiresAt: LessThanOrEqual(new Date()) });
   }

@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { DataSource, type EntityManager, type SelectQueryBuilder } from 'typeorm';
 import { ObjectStorage } from '../storage/object-storage.js';
 import { allocateRevisions } from '../sync/queries/allocate-revisions.js';
@@ -9,7 +9,7 @@ import { UserEntity } from '../users/user.entity.js';
 import { selectStoredPhotos } from './select-stored-photos.js';
 import { getPhotoPrefix } from './storage-keys.js';
 
-const RETENTION_DAYS = 30;
+const RETENTION_HOURS = 30 * 24;
 
 type PhotoKey = Pick<PhotoEntity, 'userId' | 'id'>;
 
@@ -20,7 +20,7 @@ const selectExpiredPhotos = (manager: EntityManager): SelectQueryBuilder<PhotoEn
     .andWhere(
       '((photo.deleted AND photo.receivedAt <= :cutoff) OR (session.deleted AND session.receivedAt <= :cutoff))',
       {
-        cutoff: subDays(new Date(), RETENTION_DAYS),
+        cutoff: subHours(new Date(), RETENTION_HOURS),
       },
     );
 
@@ -34,7 +34,7 @@ export class PhotoPurgeService {
   ) {}
 
   /** A photo that fails keeps its `storageKey`, so the next run retries it. */
-  @Cron(CronExpression.EVERY_DAY_AT_3AM, { waitForCompletion: true })
+  @Cron(CronExpression.EVERY_DAY_AT_3AM, { name: 'purgeDeletedPhotos', waitForCompletion: true })
   async purgeDeletedPhotos(): Promise<void> {
     for (const photo of await selectExpiredPhotos(this.dataSource.manager).getMany()) {
       try {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest, { type Agent, type Test } from 'supertest';
+import type { AccountExport } from '../../src/account/account.schemas.js';
 import type { SignInResult } from '../../src/auth/auth.schemas.js';
 import type { PullResult, PushResult, RecordType } from '../../src/sync/sync.schemas.js';
 import type { User } from '../../src/users/user.schema.js';
@@ -29,6 +30,11 @@ export class ApiClient {
 
   async pullChanges(since?: number): Promise<PullResult> {
     const response = await this.http.get('/sync').query({ since }).expect(200);
+    return response.body;
+  }
+
+  async exportAccount(): Promise<AccountExport> {
+    const response = await this.http.post('/account/export').expect(200);
     return response.body;
   }
 

@@ -50,3 +50,11 @@ export class TestEnvironment {
       .sort();
   }
 }
+
+/** Provides an environment for the enclosing file or `describe` block. */
+export const useTestEnvironment = (): TestEnvironment => {
+  const environment = new TestEnvironment();
+  beforeAll(() => environment.start());
+  afterAll(() => environment.stop());
+  return environment;
+};

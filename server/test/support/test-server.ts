@@ -5,7 +5,7 @@ import { createApplication } from '../../src/create-application.js';
 import { createExternalServices, type ExternalServices } from '../../src/external-services.js';
 import { readSettings } from '../../src/settings/settings.js';
 import { type ApiClient, signUp, type SignUpOptions } from './api-client.js';
-import { TestEnvironment } from './test-environment.js';
+import { type TestEnvironment, useTestEnvironment } from './test-environment.js';
 
 /** The application in the test's own process, on an ephemeral port. */
 export class TestServer {
@@ -40,17 +40,11 @@ export class TestServer {
 
 /** Runs a server with its own database for the enclosing file or `describe` block. */
 export const useTestServer = (standIns?: Partial<ExternalServices>): TestServer => {
-  const server = new TestServer(new TestEnvironment(), standIns);
-  beforeAll(async () => {
-    await server.environment.start();
-    await server.start();
-  });
+  const server = new TestServer(useTestEnvironment(), standIns);
+  beforeAll(() => server.start());
   afterEach(() => {
     vi.useRealTimers();
   });
-  afterAll(async () => {
-    await server.stop();
-    await server.environment.stop();
-  });
+  afterAll(() => server.stop());
   return server;
 };

@@ -24,6 +24,13 @@ export const createTextSchema = (maxLength: number): z.ZodString =>
     .max(maxLength)
     .refine((text) => !text.includes('\0'), 'contains U+0000, which PostgreSQL cannot store');
 
+/** zod validates every item before the length, so an oversized array is first truncated to one item too many. */
+export const createArraySchema = <T>(itemSchema: z.ZodType<T>, maxLength: number): z.ZodType<T[]> =>
+  z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
+    z.array(itemSchema).max(maxLength),
+  );
+
 /** Lowercased as PostgreSQL returns it, so that pushed and stored ids compare equal. */
 export const uuidSchema = z.guid().toLowerCase();
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_PHOTO_EDGE_PX } from '../../photos/photo-format.js';
-import { createTextSchema, timestampSchema, uuidSchema } from './field.schemas.js';
+import { createArraySchema, createTextSchema, timestampSchema, uuidSchema } from './field.schemas.js';
 import { syncedRecordSchema } from './synced-record.schema.js';
 
 export const MAX_ORDER_KEY_LENGTH = 1024;
@@ -26,7 +26,7 @@ export const pushedPhotoSchema = syncedRecordSchema
     artworkTitle: createTextSchema(MAX_ARTWORK_TITLE_LENGTH).nullable(),
     artworkSurface: createTextSchema(MAX_ARTWORK_SURFACE_LENGTH).nullable(),
     artworkDimensions: createTextSchema(MAX_ARTWORK_DIMENSIONS_LENGTH).nullable(),
-    collectionIds: z.array(uuidSchema).max(MAX_COLLECTIONS_PER_PHOTO),
+    collectionIds: createArraySchema(uuidSchema, MAX_COLLECTIONS_PER_PHOTO),
   })
   .meta({ id: 'PushedPhoto' });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, MEDIA, mediumSchema, timestampSchema } from './field.schemas.js';
+import { createArraySchema, createTextSchema, MEDIA, mediumSchema, timestampSchema } from './field.schemas.js';
 import { syncedRecordSchema } from './synced-record.schema.js';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
@@ -10,7 +10,7 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export const profileSchema = syncedRecordSchema
   .extend({
     displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1),
-    media: z.array(mediumSchema).max(MEDIA.length),
+    media: createArraySchema(mediumSchema, MEDIA.length),
     reminderTime: z
       .string()
       .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'expected HH:mm')

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createArraySchema,
   createTextSchema,
   latitudeSchema,
   longitudeSchema,
@@ -19,6 +20,11 @@ export const MAX_SWATCH_COUNT = 6;
 export const SESSION_SETTINGS = ['indoor', 'outdoor'] as const;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
+const swatchSchema = z
+  .string()
+  .toLowerCase()
+  .regex(/^#[0-9a-f]{6}$/, 'expected #rrggbb');
+
 export const sessionSchema = syncedRecordSchema
   .extend({
     startedAt: timestampSchema,
@@ -28,15 +34,8 @@ export const sessionSchema = syncedRecordSchema
     utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
     title: createTextSchema(MAX_SESSION_TITLE_LENGTH).nullable(),
     medium: mediumSchema,
-    themes: z.array(createTextSchema(MAX_THEME_LENGTH).min(1)).max(MAX_THEME_COUNT),
-    palette: z
-      .array(
-        z
-          .string()
-          .toLowerCase()
-          .regex(/^#[0-9a-f]{6}$/, 'expected #rrggbb'),
-      )
-      .max(MAX_SWATCH_COUNT),
+    themes: createArraySchema(createTextSchema(MAX_THEME_LENGTH).min(1), MAX_THEME_COUNT),
+    palette: createArraySchema(swatchSchema, MAX_SWATCH_COUNT),
     notes: createTextSchema(MAX_SESSION_NOTES_LENGTH),
     spotId: uuidSchema.nullable(),
     setting: z.enum(SESSION_SETTINGS),

@@ -1,0 +1,73 @@
+import { ApiClient, signUp } from './support/api-client.js';
+import { buildChanges, buildPhoto, buildSession, EMPTY_CHANGES } from './support/builders.js';
+import { buildJpeg } from './support/images.js';
+import { createPendingPhoto } from './support/photos.js';
+import { type ServerProcess, startServerProcess } from './support/server-process.js';
+import { lockTable } from './support/table-lock.js';
+import { useTestEnvironment } from './support/test-environment.js';
+
+const environment = useTestEnvironment();
+let server: ServerProcess;
+let client: ApiClient;
+
+beforeAll(async () => {
+  server = await startServerProcess(environment);
+});
+beforeEach(async () => {
+  client = await signUp(server.url, environment);
+});
+afterAll(() => server.stop());
+
+const restartServer = async () => {
+  server = await startServerProcess(environment);
+  client = new ApiClient(server.url, client);
+};
+
+/** Kills the server while `request` is writing to the photos table, then starts a new one. */
+const killServerDuring = async (request: Promise<unknown>) => {
+  const lock = await lockTable(environment.databaseUrl, 'photos');
+  await Promise.all([expect(request).rejects.toThrow(), lock.waitForBlockedWrite().then(() => server.stop('SIGKILL'))]);
+  await lock.release();
+  await restartServer();
+};
+
+describe('SIGKILL', () => {
+  it('during a push keeps every acknowledged record and no part of the interrupted push', async () => {
+    const acknowledgedChanges = buildChanges(client.user.id);
+    await client.pushChanges(acknowledgedChanges);
+    const changes = { sessions: [buildSession()], photos: [buildPhoto()] };
+
+    await killServerDuring(client.http.post('/sync').send({ changes }));
+
+    expect((await client.pullChanges()).changes).toEqual(acknowledgedChanges);
+  });
+
+  it('during an upload leaves one stored photo after the retry', async () => {
+    const photo = await createPendingPhoto(client);
+    const bytes = await buildJpeg();
+    await killServerDuring(client.uploadPhoto(photo.id, bytes));
+
+    const { storageKey } = (await client.uploadPhoto(photo.id, bytes)).body;
+
+    expect(await environment.listObjectKeys(photo.id)).toEqual([
+      `${storageKey}/full.jpg`,
+      `${storageKey}/thumbnail.jpg`,
+    ]);
+  });
+});
+
+describe('SIGTERM', () => {
+  it('lets a push in flight finish before the process exits', async () => {
+    const photo = buildPhoto();
+    const lock = await lockTable(environment.databaseUrl, 'photos');
+    const push = client.pushChanges({ photos: [photo] });
+    await lock.waitForBlockedWrite();
+
+    const exit = server.stop('SIGTERM');
+    await vi.waitFor(() => expect(client.http.get('/health')).rejects.toThrow(), 30_000);
+    await Promise.all([lock.release(), push, exit]);
+
+    await restartServer();
+    expect((await client.pullChanges()).changes).toEqual({ ...EMPTY_CHANGES, photos: [photo] });
+  });
+});

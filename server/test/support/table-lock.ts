@@ -1,0 +1,35 @@
+import pg from 'pg';
+
+const WAIT_TIMEOUT_MS = 30_000;
+
+type TableLock = {
+  /** Resolves when another connection is waiting to write to the table. */
+  waitForBlockedWrite: () => Promise<void>;
+  /** Terminates every other connection to the database. */
+  terminateOtherConnections: () => Promise<void>;
+  release: () => Promise<void>;
+};
+
+/** Blocks writes to `tableName`, which holds a request at a known point inside its transaction. */
+export const lockTable = async (databaseUrl: string, tableName: string): Promise<TableLock> => {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(`BEGIN; LOCK TABLE ${pg.escapeIdentifier(tableName)} IN SHARE MODE`);
+  const hasBlockedWrite = async (): Promise<boolean> => {
+    const { rows } = await client.query(
+      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+    );
+    return rows.length > 0;
+  };
+
+  return {
+    waitForBlockedWrite: async () => {
+      await vi.waitUntil(hasBlockedWrite, WAIT_TIMEOUT_MS);
+    },
+    terminateOtherConnections: async () => {
+      await client.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`);
+    },
+    release: () => client.end(),
+  };
+};
