@@ -1,4 +1,4 @@
-import type { Interceptor } from "./TestDevice";
+import type { Interceptor } from "./HeadlessDevice";
 
 export const forwardRequest: Interceptor = (sendRequest) => sendRequest();
 

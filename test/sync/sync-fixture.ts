@@ -1,5 +1,5 @@
 import { FakeApi } from "@dev/fake-api/FakeApi";
-import { TestDevice } from "./TestDevice";
+import { HeadlessDevice } from "./HeadlessDevice";
 
 export const EMAIL = "mara@example.com";
 
@@ -27,11 +27,14 @@ export const createSyncFixture = () => {
   const api = new FakeApi();
   api.createAccount(EMAIL);
 
-  const createDevice = (): TestDevice =>
-    new TestDevice({ apiBaseUrl: "http://api.test", fetch: api.fetch }, api.createAccount(EMAIL));
+  const createDevice = (): HeadlessDevice =>
+    new HeadlessDevice(
+      { apiBaseUrl: "http://api.test", fetch: api.fetch },
+      api.createAccount(EMAIL),
+    );
 
   /** Returns a signed-in device whose first sync has ended. */
-  const launchDevice = async (): Promise<TestDevice> => {
+  const launchDevice = async (): Promise<HeadlessDevice> => {
     const device = createDevice();
     await device.launchApp();
     await jest.advanceTimersByTimeAsync(0);

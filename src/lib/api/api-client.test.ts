@@ -53,6 +53,17 @@ it("does not call onUnauthorized after a 401 from an /auth route", async () => {
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
+it("does not call onUnauthorized after a 401 for a token that has been replaced", async () => {
+  const { client, onUnauthorized } = setUp(async () => {
+    client.setConfig({ auth: "new-t0ken" });
+    return Response.json({}, { status: 401 });
+  });
+
+  await expect(pullChanges({ client })).rejects.toMatchObject({ status: 401 });
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
 it("throws a NetworkError when the connection fails", async () => {
   const { client } = setUp(() => Promise.reject(new TypeError("fetch failed")));
 

@@ -35,11 +35,18 @@ export const createApiClient = (
     },
   });
 
-  client.interceptors.error.use((error, response: Response | undefined, _request, { url }) => {
+  client.interceptors.error.use((error, response: Response | undefined, request, { url }) => {
     if (response === undefined) {
       return error;
     }
-    if (response.status === HTTP_STATUS.unauthorized && !url.startsWith("/auth/")) {
+    // A password change revokes the token of the requests in flight, and issues a new one.
+    const hasCurrentToken =
+      request.headers.get("Authorization") === `Bearer ${client.getConfig().auth}`;
+    if (
+      response.status === HTTP_STATUS.unauthorized &&
+      hasCurrentToken &&
+      !url.startsWith("/auth/")
+    ) {
       authorization?.onUnauthorized();
     }
     return createApiError(response.status, error);

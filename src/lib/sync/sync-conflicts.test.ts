@@ -1,5 +1,5 @@
+import type { HeadlessDevice } from "@test/sync/HeadlessDevice";
 import { createSyncFixture, flushWorkers, writeAtTime } from "@test/sync/sync-fixture";
-import type { TestDevice } from "@test/sync/TestDevice";
 import { addDays } from "date-fns/addDays";
 import { asc } from "drizzle-orm";
 import { updatePhoto } from "@/lib/database/repositories/photo-repository";
@@ -20,7 +20,7 @@ const setUp = async () => {
   await flushWorkers();
   const tablet = await launchDevice();
 
-  const renameSession = (device: TestDevice, title: string) =>
+  const renameSession = (device: HeadlessDevice, title: string) =>
     device.store.write((db) => updateSession(db, session.id, { title }));
 
   const syncBothDevices = async () => {
@@ -33,7 +33,7 @@ const setUp = async () => {
   return { server, phone, tablet, session, renameSession, syncBothDevices };
 };
 
-const listTitles = async (device: TestDevice) =>
+const listTitles = async (device: HeadlessDevice) =>
   (await device.store.read(listSessions)).map(({ title }) => title);
 
 it("sends next an edit made while the record's push is in flight", async () => {

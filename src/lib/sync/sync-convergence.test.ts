@@ -1,7 +1,7 @@
 import { buildSession } from "@test/builders/records";
 import { dropRequest, dropResponse, forwardRequest } from "@test/sync/faults";
+import type { HeadlessDevice } from "@test/sync/HeadlessDevice";
 import { createSyncFixture, writeAtTime } from "@test/sync/sync-fixture";
-import type { TestDevice } from "@test/sync/TestDevice";
 import fc from "fast-check";
 import sortBy from "lodash/sortBy";
 import { deleteSession, updateSession } from "@/lib/database/repositories/session-repository";
@@ -67,7 +67,7 @@ const runSteps = async (steps: Steps) => {
   return { server, devices, lastWrites };
 };
 
-const listRows = ({ store }: TestDevice) =>
+const listRows = ({ store }: HeadlessDevice) =>
   store.read((db) => db.select().from(sessions).orderBy(sessions.id));
 
 it("leaves three devices equal to the server after random edits, deletes, faults and wrong clocks", async () => {

@@ -7,8 +7,8 @@ import {
   buildSpot,
 } from "@test/builders/records";
 import { dropRequest } from "@test/sync/faults";
+import type { HeadlessDevice } from "@test/sync/HeadlessDevice";
 import { createSyncFixture, flushWorkers } from "@test/sync/sync-fixture";
-import type { TestDevice } from "@test/sync/TestDevice";
 import times from "lodash/times";
 import {
   type DeviceValue,
@@ -25,10 +25,10 @@ import { buildInsertSyncFields } from "@/lib/database/sync-fields";
 import { RECORD_TABLES, RECORD_TYPES } from "./record-tables";
 import { LAST_BACKUP_AT, PULL_CHECKPOINT } from "./sync-values";
 
-const readValue = <T>(device: TestDevice, deviceValue: DeviceValue<T>) =>
+const readValue = <T>(device: HeadlessDevice, deviceValue: DeviceValue<T>) =>
   device.store.read((db) => readDeviceValue(db, deviceValue));
 
-const addOneRecordOfEachType = async (device: TestDevice, userId: string) => {
+const addOneRecordOfEachType = async (device: HeadlessDevice, userId: string) => {
   const session = await device.addSession({ challengeId: "three-values" });
   await device.addPhoto({ sessionId: session.id });
   await device.store.write(async (db) => {

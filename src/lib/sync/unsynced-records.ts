@@ -1,4 +1,5 @@
 import differenceBy from "lodash/differenceBy";
+import partition from "lodash/partition";
 import unionBy from "lodash/unionBy";
 import type { RecordType, RejectedRecord } from "@/lib/api/generated/types.gen";
 import type { Database } from "@/lib/database/local-store";
@@ -7,10 +8,12 @@ import { buildPendingFilter, RECORD_TABLES, RECORD_TYPES } from "./record-tables
 
 type RecordKey = { recordType: RecordType; id: string };
 
-/** The saved work that the server lacks. Each record is in one list. */
+/** The saved work that the server lacks. */
 export type UnsyncedRecords = {
   /** These are sent without the user's help. A photo waits for its record, its file or both. */
   waitingRecords: RecordKey[];
+  /** The photos in `waitingRecords` whose file is waiting. */
+  waitingUploads: Upload[];
   rejectedRecords: RejectedRecord[];
   failedUploads: Upload[];
 };
@@ -41,13 +44,16 @@ export const readUnsyncedRecords = async (db: Database): Promise<UnsyncedRecords
   }
 
   const uploads = await listUnfinishedUploads(db);
-  const failedUploads = uploads.filter(({ uploadState }) => uploadState === "failed");
+  const [failedUploads, waitingUploads] = partition(
+    uploads,
+    ({ uploadState }) => uploadState === "failed",
+  );
   const waitingRecords = differenceBy(
-    unionBy(pendingRecords, uploads.map(getPhotoKey), formatRecordKey),
+    unionBy(pendingRecords, waitingUploads.map(getPhotoKey), formatRecordKey),
     failedUploads.map(getPhotoKey),
     formatRecordKey,
   );
-  return { waitingRecords, rejectedRecords, failedUploads };
+  return { waitingRecords, waitingUploads, rejectedRecords, failedUploads };
 };
 
 export const countUnsyncedRecords = (records: UnsyncedRecords): UnsyncedCounts => {

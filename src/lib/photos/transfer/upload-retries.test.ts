@@ -1,6 +1,6 @@
 import { dropRequest, neverRespond, respondWithStatus } from "@test/sync/faults";
+import type { Interceptor } from "@test/sync/HeadlessDevice";
 import { createSyncFixture, flushWorkers } from "@test/sync/sync-fixture";
-import type { Interceptor } from "@test/sync/TestDevice";
 
 const UPLOAD = "POST /photos";
 const HOUR_MS = 3_600_000;

@@ -21,7 +21,7 @@ import { type SyncWorkers, startSyncWorkers } from "@/lib/sync/sync-workers";
 export type Interceptor = (sendRequest: () => Promise<Response>) => Promise<Response>;
 
 /** A device that runs the real sync workers, with no screens. */
-export class TestDevice {
+export class HeadlessDevice {
   readonly databases = new InMemoryDatabases();
   readonly files = new InMemoryFiles();
   readonly connectivity = new FakeConnectivity();
