@@ -5,8 +5,8 @@ import type { ConnectivityService } from "@/lib/services/connectivity.types";
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
-export type JobState = {
-  isRunning: boolean;
+type JobState = {
+  isOnline: boolean;
   /** What the last finished run threw, or null. An aborted run leaves it unchanged. */
   error: unknown;
 };
@@ -29,7 +29,7 @@ export const createNetworkJob = (
   connectivity: ConnectivityService,
   work: (signal: AbortSignal) => Promise<void>,
 ): NetworkJob => {
-  const state = createStore<JobState>(() => ({ isRunning: false, error: null }));
+  const state = createStore<JobState>(() => ({ isOnline: connectivity.isOnline(), error: null }));
   const mutex = new Mutex();
   let queuedRun: Promise<void> | undefined;
   let controller: AbortController | undefined;
@@ -39,19 +39,17 @@ export const createNetworkJob = (
 
   const runWork = async (signal: AbortSignal): Promise<void> => {
     clearTimeout(timer);
-    state.setState({ isRunning: true });
     try {
       await work(signal);
       retryDelayMs = FIRST_RETRY_DELAY_MS;
-      state.setState({ isRunning: false, error: null });
+      state.setState({ error: null });
     } catch (error) {
       if (signal.aborted) {
-        state.setState({ isRunning: false });
         return;
       }
       scheduleRun(retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      state.setState({ isRunning: false, error });
+      state.setState({ error });
     }
   };
 
@@ -74,6 +72,7 @@ export const createNetworkJob = (
   };
 
   const unsubscribe = connectivity.subscribe((isOnline) => {
+    state.setState({ isOnline });
     if (isOnline) {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
       void runNow();

@@ -1,9 +1,7 @@
-import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useAccount } from "@/lib/account/AccountContext";
 import { deviceValues } from "@/lib/database/schema/device-values";
 import { useLocalQuery } from "@/lib/queries/local-query";
-import { useServices } from "@/lib/services/ServicesContext";
 import {
   type BackupStatus,
   getBackupStatus,
@@ -14,10 +12,10 @@ import { RECORD_TABLES } from "./record-tables";
 
 /** Undefined until the first read ends. `backup.states.<state>` is the state's label. */
 export const useBackupStatus = (): BackupStatus | undefined => {
-  const { connectivity } = useServices();
   const { syncEngine } = useAccount();
-  const isOnline = useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
-  const syncFailure = useStore(syncEngine.state, ({ error }) => getSyncFailure(isOnline, error));
+  const syncFailure = useStore(syncEngine.state, ({ isOnline, error }) =>
+    getSyncFailure(isOnline, error),
+  );
   const { data: progress } = useLocalQuery({
     queryKey: ["backupProgress"],
     tables: [...Object.values(RECORD_TABLES), deviceValues],

@@ -47,13 +47,16 @@ export const PhotoImage = ({
           cachePolicy="memory"
           transition={FADE_DURATION_MS}
           accessibilityLabel=""
-          draggable={false}
           onError={() => setUnreadableUri(uri)}
-          style={StyleSheet.absoluteFill}
+          style={styles.image}
         />
       )}
     </View>
   );
 };
 
-const styles = StyleSheet.create({ frame: { overflow: "hidden", borderRadius: RADIUS.image } });
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", borderRadius: RADIUS.image },
+  // Touches and drags belong to the enclosing control.
+  image: { flex: 1, pointerEvents: "none" },
+});

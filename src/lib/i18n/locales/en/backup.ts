@@ -1,1 +1,95 @@
-export const backup = {} as const;
+export const backup = {
+  title: "Backup",
+  backUpNow: "Back up now",
+  states: {
+    backedUp: "Backed up",
+    backingUp: "Backing up",
+    restoring: "Restoring",
+    waiting: "Waiting to back up",
+    failed: "Needs attention",
+  },
+  stateMessages: {
+    backedUp: "Every saved session and photo is safe in your account.",
+    backingUp: "Keep Pochade open until your latest work has been sent.",
+    restoring: "Your sessions are on their way to this phone. Photos follow.",
+    waiting: "Your work is safe on this phone, and will be sent as soon as it can be.",
+    failed: "Some of your work is only on this phone.",
+  },
+  lastBackupToday: "Last full backup today, {{time}}",
+  lastBackup: "Last full backup {{date}}, {{time}}",
+  noBackup: "No full backup from this phone yet",
+  photoProgress_one: "{{doneCount}} of {{count, number}} photo backed up",
+  photoProgress_other: "{{doneCount}} of {{count, number}} photos backed up",
+  offlineMessage: "Backing up carries on by itself when you are online again.",
+  syncFailures: {
+    server: {
+      title: "Pochade's server is not answering",
+      message: "Nothing is lost. Pochade keeps trying by itself.",
+    },
+    storage: {
+      title: "Backing up has stopped",
+      message: "Your phone may be full: free some space and try again.",
+    },
+  },
+  failedSection: "Not backed up",
+  waitingSection: "Waiting",
+  moreUploads_one: "and {{count, number}} more photo",
+  moreUploads_other: "and {{count, number}} more photos",
+  openSession: "Open {{title}}",
+  uploadStates: {
+    done: "Backed up",
+    pending: "Waiting to back up",
+    uploading: "Backing up",
+    failed: "failed – tap to retry",
+  },
+  uploadFailures: {
+    network: "The connection dropped.",
+    timeout: "The connection was too slow.",
+    server: "The server had a problem.",
+    rejected: "The server could not accept this picture.",
+    missingFile: "The picture is no longer on this phone. Remove it from its session.",
+  },
+  nextAttempt: "Next try at {{time}}.",
+  rejectedMessage: "The server did not accept this. Editing it sends it again.",
+  recordNames: {
+    profile: "Profile",
+    sessions: "Session",
+    photos: "Photo details",
+    spots: "Spot",
+    goals: "Goal",
+    collections: "Collection",
+    completions: "Completed challenge",
+    achievements: "Achievement",
+  },
+  recordGroups: {
+    profile: "Profile",
+    sessions: "Sessions",
+    photos: "Photos",
+    spots: "Spots",
+    goals: "Goals",
+    collections: "Collections",
+    completions: "Completed challenges",
+    achievements: "Achievements",
+  },
+  guide: {
+    title: "How it works",
+    automatic: {
+      label: "It happens by itself",
+      description:
+        "A session and its photos are sent when you save it, or when you are next online.",
+    },
+    newPhone: {
+      label: "On a new phone",
+      description: "Sign in, and your sessions, spots and portfolio come back.",
+    },
+    offline: {
+      label: "Away from a signal",
+      description: "Your portfolio and a small copy of every photo stay on this phone.",
+    },
+  },
+  unavailablePhoto: {
+    notDownloaded: "Not on this phone yet. Needs connection.",
+    notUploaded: "Waiting for your other device to back it up",
+    unreadable: "This picture could not be opened",
+  },
+} as const;
