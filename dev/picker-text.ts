@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import { clampPickedDate } from "@/device/android-date-time-picker/clamp-picked-date";
 import type { DateTimePickerProps } from "@/lib/services/native-view.types";
 
 const TEXT_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" } as const;
@@ -13,9 +14,5 @@ export const parsePickerText = (
 ): Date => {
   const dateText = mode === "date" ? text : formatPickerValue(value, "date");
   const timeText = mode === "time" ? text : formatPickerValue(value, "time");
-  const picked = new Date(`${dateText}T${timeText}`);
-  if (minimumDate && picked < minimumDate) {
-    return minimumDate;
-  }
-  return maximumDate && picked > maximumDate ? maximumDate : picked;
+  return clampPickedDate(new Date(`${dateText}T${timeText}`), { minimumDate, maximumDate });
 };

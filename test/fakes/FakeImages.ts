@@ -1,5 +1,6 @@
 import { type Bitmap, buildJpeg } from "@test/builders/jpeg";
 import { decode } from "jpeg-js";
+import { fitToMaxEdge } from "@/device/images/image-size";
 import type {
   ImageService,
   JpegFile,
@@ -49,13 +50,14 @@ const cropBitmap = (bitmap: Bitmap, crop: PixelRect): Bitmap => {
   };
 };
 
-const downscaleBitmap = ({ width, height, getPixel }: Bitmap, maxEdgePx: number): Bitmap => {
-  const scale = Math.min(1, maxEdgePx / Math.max(width, height));
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-    getPixel: (x, y) => getPixel(Math.floor(x / scale), Math.floor(y / scale)),
-  };
+const downscaleBitmap = (bitmap: Bitmap, maxEdgePx: number): Bitmap => {
+  const { width, height } = fitToMaxEdge(bitmap, maxEdgePx);
+  const getPixel: Bitmap["getPixel"] = (x, y) =>
+    bitmap.getPixel(
+      Math.floor((x * bitmap.width) / width),
+      Math.floor((y * bitmap.height) / height),
+    );
+  return { width, height, getPixel };
 };
 
 /** Transforms real JPEGs in JavaScript, with no timer. Any other file is rejected as undecodable. */

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 export type ImageViewerProps = {
   imageUris: string[];
+  /** Read once. Change the viewer's `key` to show another index. */
   initialIndex: number;
   onIndexChange: (index: number) => void;
   onLongPress: () => void;

@@ -1,4 +1,7 @@
-/** "denied" can be requested again; "blocked" can be changed only in system settings. */
+/**
+ * "denied" can be requested again; "blocked" can be changed only in system settings.
+ * Android 13 reports notifications as "denied" even before the first request.
+ */
 export type PermissionStatus = "undetermined" | "granted" | "denied" | "blocked";
 
 export type PermissionName = "location" | "camera" | "notifications";

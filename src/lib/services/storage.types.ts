@@ -26,11 +26,12 @@ export type CredentialStore = {
  * on iOS app updates. Writes create parent directories, and deleting a missing path is no error.
  */
 export type FileService = {
-  /** Returns a URI that image views and `ImageService` can load. */
+  /** Returns the URI of an existing file, which image views and `ImageService` can load. */
   getFileUri: (path: string) => string;
   hasFile: (path: string) => Promise<boolean>;
   /** Returns the file as a request body for `Services.fetch`. */
   readFile: (path: string) => Promise<Blob>;
+  /** Atomic: an interrupted write leaves no file at `path`. */
   writeFile: (path: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   /** Moves the temporary file at `sourceUri` to `path`. */
   importFile: (sourceUri: string, path: string) => Promise<void>;

@@ -1,0 +1,48 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { AndroidDateTimePicker } from "./AndroidDateTimePicker";
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const buildTime = (time: string) => new Date(`2027-03-01T${time}Z`);
+
+const renderPicker = (onChange = jest.fn()) =>
+  render(
+    <AndroidDateTimePicker
+      mode="time"
+      accessibilityLabel="Start time"
+      value={buildTime("10:00")}
+      minimumDate={buildTime("09:00")}
+      maximumDate={buildTime("12:00")}
+      onChange={onChange}
+    />,
+  );
+
+const pickTime = (date: Date) => {
+  fireEvent.press(screen.getByRole("button", { name: "Start time" }));
+  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+  jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onValueChange?.(event, date);
+};
+
+describe("AndroidDateTimePicker", () => {
+  it("announces its value to a screen reader", () => {
+    renderPicker();
+
+    expect(screen.getByLabelText("Start time")).toHaveAccessibilityValue({ text: "10:00" });
+  });
+
+  it.each([
+    ["11:15", "11:15"],
+    ["08:00", "09:00"],
+    ["15:00", "12:00"],
+  ])("reports a picked %s as %s between limits of 09:00 and 12:00", (pickedTime, expectedTime) => {
+    const onChange = jest.fn();
+    renderPicker(onChange);
+
+    pickTime(buildTime(pickedTime));
+
+    expect(onChange).toHaveBeenCalledWith(buildTime(expectedTime));
+  });
+});

@@ -1,0 +1,107 @@
+import {
+  Camera,
+  type CameraRef,
+  Map as MapLibreMap,
+  type MapRef,
+  TransformRequestManager,
+  type ViewState,
+} from "@maplibre/maplibre-react-native";
+import escapeRegExp from "lodash/escapeRegExp";
+import { type ReactElement, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { MapViewMarker } from "@/device/map-view-marker/MapViewMarker";
+import type { MapViewProps, MapViewport } from "@/lib/services/map-view.types";
+import { CAMERA_ANIMATION_MS, NO_PADDING } from "./camera.constant";
+
+type CameraMove = (camera: CameraRef) => void;
+
+const toViewport = ({ center: [lng, lat], zoom, bounds }: ViewState): MapViewport => {
+  const [west, south, east, north] = bounds;
+  return { centre: { lat, lng }, zoom, bounds: { north, south, east, west } };
+};
+
+export const MapView = ({
+  ref,
+  mapStyle,
+  authorization: { urlPrefix, token },
+  initialCamera,
+  markers,
+  onViewportChange,
+  onPress,
+}: MapViewProps): ReactElement => {
+  const mapRef = useRef<MapRef>(null);
+  const cameraRef = useRef<CameraRef>(null);
+  const isStyleLoadedRef = useRef(false);
+  const pendingMoveRef = useRef<CameraMove>(null);
+  const [{ centre: initialCentre, zoom: initialZoom }] = useState(initialCamera);
+  const duration = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
+
+  useLayoutEffect(() => {
+    const headerId = TransformRequestManager.addHeader({
+      name: "Authorization",
+      value: `Bearer ${token}`,
+      match: `^${escapeRegExp(urlPrefix)}`,
+    });
+    return () => TransformRequestManager.removeHeader(headerId);
+  }, [urlPrefix, token]);
+
+  // The native camera discards a move that arrives before the style has loaded.
+  const requestMove = (move: CameraMove): void => {
+    if (isStyleLoadedRef.current && cameraRef.current) {
+      pendingMoveRef.current = null;
+      move(cameraRef.current);
+    } else {
+      pendingMoveRef.current = move;
+    }
+  };
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: ({ centre, zoom }, padding = NO_PADDING) =>
+      requestMove((camera) =>
+        camera.easeTo({ center: [centre.lng, centre.lat], zoom, padding, duration }),
+      ),
+    fitBounds: ({ west, south, east, north }, padding) =>
+      requestMove((camera) =>
+        camera.fitBounds([west, south, east, north], { padding, duration, easing: "ease" }),
+      ),
+  }));
+
+  const handleStyleLoad = async (): Promise<void> => {
+    isStyleLoadedRef.current = true;
+    if (pendingMoveRef.current) {
+      requestMove(pendingMoveRef.current);
+    }
+    if (mapRef.current) {
+      onViewportChange(toViewport(await mapRef.current.getViewState()), false);
+    }
+  };
+
+  return (
+    <MapLibreMap
+      ref={mapRef}
+      mapStyle={mapStyle}
+      // A SurfaceView ignores the opacity and clipping of screen transitions.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onRegionDidChange={({ nativeEvent }) => {
+        if (isStyleLoadedRef.current) {
+          onViewportChange(toViewport(nativeEvent), nativeEvent.userInteraction);
+        }
+      }}
+      onPress={() => onPress?.()}
+    >
+      <Camera
+        ref={cameraRef}
+        initialViewState={{ center: [initialCentre.lng, initialCentre.lat], zoom: initialZoom }}
+      />
+      {markers.map((marker, index) => (
+        <MapViewMarker key={marker.id} marker={marker} zIndex={index} />
+      ))}
+    </MapLibreMap>
+  );
+};
