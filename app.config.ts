@@ -1,0 +1,106 @@
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import { type ConfigPlugin, withEntitlementsPlist } from "expo/config-plugins";
+import { version } from "./package.json";
+import { COLORS } from "./src/theme/colors.constant";
+
+const APPLICATION_ID = "app.pochade";
+
+export const appConfig: ExpoConfig = {
+  name: "Pochade",
+  slug: "pochade",
+  scheme: "pochade",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  primaryColor: COLORS.light.accent,
+  icon: "./assets/icons/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // react-native-image-viewing reads the screen size once, so the window must not resize.
+    requireFullScreen: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" action requires it.
+      NSPhotoLibraryAddUsageDescription:
+        "Pochade saves a picture to your photos when you ask it to.",
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The server holds the backup. Auto Backup would copy the locations in each database to Google.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icons/adaptive-foreground.png",
+      monochromeImage: "./assets/icons/adaptive-monochrome.png",
+      backgroundColor: COLORS.light.accent,
+    },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
+  },
+  plugins: [
+    "expo-router",
+    "expo-localization",
+    // react-native-nitro-image calls Bitmap and Color APIs that Android 8 added.
+    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/icons/splash.png",
+        imageWidth: 120,
+        backgroundColor: COLORS.light.background,
+        dark: { image: "./assets/icons/splash.png", backgroundColor: COLORS.dark.background },
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Pochade uses the camera so you can photograph your scene and your work.",
+        photosPermission: "Pochade adds the photos you choose to your sessions and portfolio.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Pochade uses your location to recognise the spot where you are painting and to find places to paint nearby.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/icons/notification.png", color: COLORS.light.accent }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+// expo-notifications always adds the push entitlement, and every reminder is local.
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults["aps-environment"];
+    return entitlementsConfig;
+  });
+
+const assertProductionApiUrl = (apiUrl = ""): void => {
+  if (!apiUrl.startsWith("https://") || !URL.canParse(apiUrl)) {
+    throw new Error(
+      `A production build needs EXPO_PUBLIC_API_URL set to the server's https:// URL; received "${apiUrl}"`,
+    );
+  }
+};
+
+export default (): ExpoConfig => {
+  if (process.env.NODE_ENV === "production") {
+    assertProductionApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  }
+  return withoutPushEntitlement({ ...appConfig });
+};

@@ -1,0 +1,33 @@
+import createAppConfig from "../app.config";
+
+jest.mock("tsx/cjs", () => ({}));
+
+const setEnvironment = (NODE_ENV: "development" | "production", EXPO_PUBLIC_API_URL?: string) =>
+  jest.replaceProperty(process, "env", { ...process.env, NODE_ENV, EXPO_PUBLIC_API_URL });
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+describe("app config", () => {
+  it.each([undefined, "", "api.pochade.test", "http://api.pochade.test"])(
+    "refuses a production build whose EXPO_PUBLIC_API_URL is %p",
+    (apiUrl) => {
+      setEnvironment("production", apiUrl);
+
+      expect(createAppConfig).toThrow("A production build needs EXPO_PUBLIC_API_URL");
+    },
+  );
+
+  it("accepts a production build with an https URL", () => {
+    setEnvironment("production", "https://api.pochade.test");
+
+    expect(createAppConfig().name).toBe("Pochade");
+  });
+
+  it("accepts a development build without EXPO_PUBLIC_API_URL", () => {
+    setEnvironment("development");
+
+    expect(createAppConfig().name).toBe("Pochade");
+  });
+});
