@@ -2,8 +2,8 @@ import { createStore } from "zustand/vanilla";
 import type { Coordinates } from "@/domain/records/spot";
 import type { LocationService, Position } from "@/lib/services/location.types";
 
-const GPS_ACCURACY_METRES = 10;
-const CENTRAL_LISBON: Coordinates = { lat: 38.7107, lng: -9.142 };
+export const GPS_ACCURACY_METRES = 10;
+export const CENTRAL_LISBON: Coordinates = { lat: 38.7107, lng: -9.142 };
 
 /** With "pending", a position request never settles. */
 export type LocationOutcome = "success" | "failure" | "pending";

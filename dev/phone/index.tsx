@@ -1,0 +1,15 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
+import { Root } from "@/Root";
+import { PanelModal } from "./panel-modal/PanelModal";
+import { phoneServices } from "./phone-services";
+
+const App = (): ReactElement => (
+  <>
+    <Root services={phoneServices} />
+    <PanelModal />
+  </>
+);
+
+registerRootComponent(App);
