@@ -2,12 +2,10 @@ import createAppConfig from "../app.config";
 
 jest.mock("tsx/cjs", () => ({}));
 
-const setEnvironment = (NODE_ENV: "development" | "production", EXPO_PUBLIC_API_URL?: string) =>
-  jest.replaceProperty(process, "env", { ...process.env, NODE_ENV, EXPO_PUBLIC_API_URL });
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
+const setEnvironment = (NODE_ENV: "development" | "production", apiUrl?: string) => {
+  delete process.env.EXPO_PUBLIC_API_URL;
+  Object.assign(process.env, { NODE_ENV }, apiUrl !== undefined && { EXPO_PUBLIC_API_URL: apiUrl });
+};
 
 describe("app config", () => {
   it.each([undefined, "", "api.pochade.test", "http://api.pochade.test"])(
