@@ -1,10 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { createApplication } from '../src/create-application.js';
+import { createExternalServices } from '../src/external-services.js';
 import { DEFAULT_PORT, readSettings, type Settings } from '../src/settings/settings.js';
 import { exitOnSettingsError } from '../src/settings/settings-error.js';
 import { prepareDatabase, readDevDatabaseUrl } from './database.js';
 import { FakeReceiptVerifier } from './FakeReceiptVerifier.js';
 import { FakeSmtpServer } from './FakeSmtpServer.js';
+import { FakeTileSource } from './FakeTileSource.js';
 import { createInboxServer } from './inbox-server.js';
 import { loadRootEnvFile } from './load-env-file.js';
 import { findLanAddress, listenOnLoopback, LOOPBACK_HOST } from './network.js';
@@ -32,7 +34,10 @@ const startDevServer = async (): Promise<void> => {
   const settings = readDevSettings(await smtpServer.start());
   await prepareDatabase(settings.databaseUrl);
 
-  const app = await createApplication(settings, { receiptVerifier: new FakeReceiptVerifier() });
+  const app = await createApplication(settings, {
+    receiptVerifier: new FakeReceiptVerifier(),
+    tileSource: settings.googleMapsApiKey ? createExternalServices(settings).tileSource : new FakeTileSource(),
+  });
   // The browser preview is served from another origin.
   app.enableCors();
   app.enableShutdownHooks();

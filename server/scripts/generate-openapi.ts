@@ -33,7 +33,7 @@ const settings = readSettings({
   MAIL_FROM: 'pochade@example.com',
   STORAGE_DIRECTORY: '.storage',
 });
-const app = await NestFactory.create(AppModule.register(settings, createExternalServices()), {
+const app = await NestFactory.create(AppModule.register(settings, createExternalServices(settings)), {
   preview: true,
   logger: ['error'],
 });

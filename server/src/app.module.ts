@@ -13,7 +13,9 @@ import { HealthModule } from './health/health.module.js';
 import { BodyLimitFilter } from './http/body-limit.filter.js';
 import { createLoggerOptions } from './http/logger-options.js';
 import { RATE_LIMITS } from './http/rate-limits.js';
+import { MapModule } from './map/map.module.js';
 import { PhotosModule } from './photos/photos.module.js';
+import { PlacesModule } from './places/places.module.js';
 import type { Settings } from './settings/settings.js';
 import { SettingsModule } from './settings/settings.module.js';
 import { SyncModule } from './sync/sync.module.js';
@@ -35,6 +37,8 @@ export class AppModule {
         PhotosModule,
         BillingModule.register(externalServices.receiptVerifier),
         AccountModule,
+        PlacesModule,
+        MapModule.register(externalServices.tileSource),
       ],
       providers: [
         { provide: APP_GUARD, useClass: ThrottlerGuard },

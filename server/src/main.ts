@@ -6,7 +6,7 @@ import { exitOnSettingsError } from './settings/settings-error.js';
 
 const startServer = async (): Promise<void> => {
   const settings = readSettings(process.env);
-  const app = await createApplication(settings, createExternalServices());
+  const app = await createApplication(settings, createExternalServices(settings));
   app.enableShutdownHooks();
   await app.listen(settings.port, settings.host);
   Logger.log(`listening on ${await app.getUrl()}`, 'Server');

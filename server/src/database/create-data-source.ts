@@ -3,9 +3,11 @@ import { PhotoArchiveEntity } from '../account/photo-archive.entity.js';
 import { AuthAttemptEntity } from '../auth/entities/auth-attempt.entity.js';
 import { AuthTokenEntity } from '../auth/entities/auth-token.entity.js';
 import { SignInCodeEntity } from '../auth/entities/sign-in-code.entity.js';
+import { PlaceEntity } from '../places/place.entity.js';
 import { RECORD_ENTITIES } from '../sync/record-types.js';
 import { UserEntity } from '../users/user.entity.js';
 import { CreateSchema1799501150158 } from './migrations/1799501150158-CreateSchema.js';
+import { CreatePlaces1799501343997 } from './migrations/1799501343997-CreatePlaces.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 // Releases the row locks of an instance that lost its network in the middle of a transaction.
@@ -25,9 +27,10 @@ export const createDataSourceOptions = (databaseUrl: string): DataSourceOptions 
     AuthTokenEntity,
     SignInCodeEntity,
     PhotoArchiveEntity,
+    PlaceEntity,
     ...Object.values(RECORD_ENTITIES),
   ],
-  migrations: [CreateSchema1799501150158],
+  migrations: [CreateSchema1799501150158, CreatePlaces1799501343997],
 });
 
 export const createDataSource = (databaseUrl: string): DataSource =>

@@ -22,7 +22,7 @@ export class TestServer {
 
   async start(): Promise<void> {
     const settings = readSettings(this.environment.variables);
-    this.app = await createApplication(settings, { ...createExternalServices(), ...this.standIns });
+    this.app = await createApplication(settings, { ...createExternalServices(settings), ...this.standIns });
     await this.app.listen(0, settings.host);
     this.dataSource = this.app.get(DataSource);
     this.url = await this.app.getUrl();
