@@ -18,8 +18,8 @@ export const backup = {
   lastBackupToday: "Last full backup today, {{time}}",
   lastBackup: "Last full backup {{date}}, {{time}}",
   noBackup: "No full backup from this phone yet",
-  photoProgress_one: "{{doneCount}} of {{count, number}} photo backed up",
-  photoProgress_other: "{{doneCount}} of {{count, number}} photos backed up",
+  photoProgress_one: "{{doneCount, number}} of {{count, number}} photo backed up",
+  photoProgress_other: "{{doneCount, number}} of {{count, number}} photos backed up",
   offlineMessage: "Backing up carries on by itself when you are online again.",
   syncFailures: {
     server: {
@@ -33,9 +33,7 @@ export const backup = {
   },
   failedSection: "Not backed up",
   waitingSection: "Waiting",
-  moreUploads_one: "and {{count, number}} more photo",
-  moreUploads_other: "and {{count, number}} more photos",
-  openSession: "Open {{title}}",
+  unlistedFailures: "and {{count, number}} more",
   uploadStates: {
     done: "Backed up",
     pending: "Waiting to back up",

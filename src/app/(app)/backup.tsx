@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { BackupScreen } from "@/pages/backup/screens/BackupScreen";
+
+export default function BackupRoute(): ReactElement {
+  return <BackupScreen />;
+}

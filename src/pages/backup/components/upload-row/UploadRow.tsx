@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getSessionDate } from "@/domain/time/local-date";
+import { formatDate, formatTime } from "@/lib/i18n/format-date";
+import { formatSessionTitle } from "@/lib/i18n/format-session";
+import type { SessionUpload } from "@/lib/sync/backup-details";
+import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
+import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
+import { useIsOnline } from "@/shared/hooks/useIsOnline";
+import { Text } from "@/shared/ui/text/Text";
+import { SPACING } from "@/theme/layout.constant";
+
+export const UploadRow = ({ upload, session }: SessionUpload): ReactElement => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { uploadFailure, nextUploadAt } = upload;
+  const isRetryScheduled = isOnline && upload.uploadState === "pending" && nextUploadAt !== null;
+
+  return (
+    <View style={styles.row}>
+      <PhotoImage photo={upload} size="thumbnail" style={styles.thumbnail} />
+      <View style={styles.details}>
+        <View style={styles.titleLine}>
+          <Text variant="label" numberOfLines={1} style={styles.title}>
+            {formatSessionTitle(session)}
+          </Text>
+          <Text variant="metadata" color="textSecondary">
+            {formatDate(getSessionDate(session), "dayMonth")}
+          </Text>
+        </View>
+        {uploadFailure !== null && (
+          <Text variant="caption" color="textSecondary">
+            {t(`backup.uploadFailures.${uploadFailure}`)}
+            {isRetryScheduled && ` ${t("backup.nextAttempt", { time: formatTime(nextUploadAt) })}`}
+          </Text>
+        )}
+        <UploadStatus photos={[upload]} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.md },
+  thumbnail: { width: 60, height: 60 },
+  details: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  title: { flex: 1 },
+});
