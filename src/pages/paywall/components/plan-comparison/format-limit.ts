@@ -1,3 +1,4 @@
+import { CHALLENGES, FREE_CHALLENGE_COUNT } from "@/domain/challenges/challenge-catalogue";
 import {
   PLAN_LIMITS,
   type Plan,
@@ -14,7 +15,9 @@ export const formatLimit = (plan: Plan, feature: PremiumFeature): string => {
     case "thenAndNow":
       return isPremium ? i18n.t("billing.limits.included") : i18n.t("billing.limits.excluded");
     case "challenges":
-      return isPremium ? i18n.t("billing.limits.all", { total: 56 }) : formatNumber(20);
+      return isPremium
+        ? i18n.t("billing.limits.all", { total: CHALLENGES.length })
+        : formatNumber(FREE_CHALLENGE_COUNT);
     case "insightDays":
       return isPremium
         ? i18n.t("billing.limits.allTime")

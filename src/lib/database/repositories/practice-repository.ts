@@ -1,0 +1,16 @@
+import { asc, eq } from "drizzle-orm";
+import { buildPracticeHistory, type PracticeEntry } from "@/domain/progress/practice-history";
+import type { Database } from "@/lib/database/local-store";
+import { sessions } from "@/lib/database/schema/sessions";
+
+/** Returns every saved session, oldest first, without its text and JSON columns. */
+export const listPracticeHistory = async (db: Database): Promise<PracticeEntry[]> => {
+  const { id, startedAt, utcOffsetMinutes, durationMin, medium, setting, spotId, challengeId } =
+    sessions;
+  const rows = await db
+    .select({ id, startedAt, utcOffsetMinutes, durationMin, medium, setting, spotId, challengeId })
+    .from(sessions)
+    .where(eq(sessions.deleted, false))
+    .orderBy(asc(startedAt), asc(id));
+  return buildPracticeHistory(rows);
+};
