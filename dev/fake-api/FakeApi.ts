@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto";
 import type { Timestamp } from "@/domain/records/synced-record";
-import type { SignInResult } from "@/lib/api/generated/types.gen";
+import type { Place, SignInResult } from "@/lib/api/generated/types.gen";
 import { createApp } from "./create-app";
 import { FakeAccount } from "./FakeAccount";
 
@@ -16,6 +16,8 @@ export class FakeApi {
   isUnavailable = false;
   /** Every route that needs a token answers 401. */
   isUnauthorized = false;
+  /** The places that GET /nearby searches. */
+  nearbyPlaces: Place[] = [];
 
   readonly accountsByEmail = new Map<string, FakeAccount>();
   readonly messages: MailMessage[] = [];

@@ -7,7 +7,9 @@ import { requireToken } from "./require-token";
 import { createAccountRoutes } from "./routes/account-routes";
 import { createAuthRoutes } from "./routes/auth-routes";
 import { billingRoutes } from "./routes/billing-routes";
+import { mapRoutes } from "./routes/map-routes";
 import { photoRoutes } from "./routes/photo-routes";
+import { createPlaceRoutes } from "./routes/place-routes";
 import { syncRoutes } from "./routes/sync-routes";
 
 const buildErrorResponse = (error: Error): ErrorResponse => {
@@ -47,5 +49,7 @@ export const createApp = (api: FakeApi): Hono => {
   app.route("/sync", syncRoutes);
   app.route("/photos", photoRoutes);
   app.route("/billing", billingRoutes);
+  app.route("/nearby", createPlaceRoutes(api));
+  app.route("/map", mapRoutes);
   return app;
 };

@@ -3,6 +3,7 @@ import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { z } from "zod";
 import { FakeApi } from "./FakeApi";
+import { LISBON_PLACES } from "./lisbon-places";
 
 const DEFAULT_PORT = 3000;
 const LOOPBACK_HOST = "127.0.0.1";
@@ -16,6 +17,7 @@ const switchesSchema = z.object({
 const port = Number(process.env.PORT || DEFAULT_PORT);
 const controlUrl = `http://${LOOPBACK_HOST}:${port + 1}`;
 const api = new FakeApi(({ to, subject }) => console.log(`E-mail to ${to}: ${subject}`));
+api.nearbyPlaces = LISBON_PLACES;
 
 // The browser preview is served from another origin.
 const apiApp = new Hono().use(cors()).all("*", (context) => api.fetch(context.req.raw));
