@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { createDataSource } from '../src/database/create-data-source.js';
 import { readDatabaseUrl } from '../src/settings/database-url.js';
@@ -6,16 +7,20 @@ import { SettingsError } from '../src/settings/settings-error.js';
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/pochade';
 const MAINTENANCE_DATABASE = 'postgres';
 
-export const readDevDatabaseUrl = (): string =>
-  readDatabaseUrl({ ...process.env, DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL });
+export const readDevDatabaseUrl = (env = process.env): string =>
+  readDatabaseUrl({ ...env, DATABASE_URL: env.DATABASE_URL || DEFAULT_DATABASE_URL });
 
 const getDatabaseName = (databaseUrl: string): string => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
-export const replaceDatabaseName = (databaseUrl: string, databaseName: string): string => {
+const replaceDatabaseName = (databaseUrl: string, databaseName: string): string => {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
 };
+
+/** Returns the URL of a uniquely named database on the PostgreSQL server of DATABASE_URL. */
+export const generateTestDatabaseUrl = (): string =>
+  replaceDatabaseName(readDevDatabaseUrl(), `pochade_test_${randomBytes(8).toString('hex')}`);
 
 const describeConnectionError = (error: unknown): string => {
   // Node reports one error for each address of the host.
@@ -66,6 +71,6 @@ export const prepareDatabase = async (databaseUrl: string): Promise<void> => {
 export const dropDatabase = async (databaseUrl: string): Promise<void> => {
   await runMaintenanceQuery(
     databaseUrl,
-    `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
   );
 };

@@ -1,14 +1,13 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
-import { dropDatabase, prepareDatabase, readDevDatabaseUrl, replaceDatabaseName } from '../../dev/database.js';
+import { dropDatabase, generateTestDatabaseUrl, prepareDatabase } from '../../dev/database.js';
 import { FakeSmtpServer } from '../../dev/FakeSmtpServer.js';
 
 /** What a server under test depends on: a migrated database, a storage directory and an SMTP server, all temporary. */
 export class TestEnvironment {
   readonly smtpServer = new FakeSmtpServer();
-  readonly databaseUrl = replaceDatabaseName(readDevDatabaseUrl(), `pochade_test_${randomBytes(8).toString('hex')}`);
+  readonly databaseUrl = generateTestDatabaseUrl();
   storageDirectory: string;
   /** The environment variables that point a server at this environment. */
   variables: NodeJS.ProcessEnv;
