@@ -1,11 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { Pressable, View } from "react-native";
-import type {
-  MapBounds,
-  MapCamera,
-  MapViewProps,
-  MapViewport,
-} from "@/lib/services/map-view.types";
+import type { MapBounds } from "@/domain/geo/bounds";
+import type { MapCamera, MapViewProps, MapViewport } from "@/lib/services/map-view.types";
 
 const MAP_WIDTH_PT = 390;
 const MAP_HEIGHT_PT = 844;

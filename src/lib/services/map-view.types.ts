@@ -1,8 +1,7 @@
 import type { StyleSpecification } from "@maplibre/maplibre-react-native";
 import type { ReactElement, Ref } from "react";
+import type { MapBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/records/spot";
-
-export type MapBounds = { north: number; south: number; east: number; west: number };
 
 export type MapCamera = { centre: Coordinates; zoom: number };
 

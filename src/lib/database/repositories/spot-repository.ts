@@ -1,13 +1,79 @@
-import { desc, eq } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, max, sql } from "drizzle-orm";
 import type { Spot } from "@/domain/records/spot";
 import type { NewRecord, RecordPatch } from "@/domain/records/synced-record";
+import type { SpotSummary } from "@/domain/spots/spot-summary";
+import type { SpotVisit } from "@/domain/spots/spot-visits";
 import type { Database } from "@/lib/database/local-store";
+import { photos } from "@/lib/database/schema/photos";
+import { sessions } from "@/lib/database/schema/sessions";
 import { spots } from "@/lib/database/schema/spots";
 import { buildInsertSyncFields, buildUpdateSyncFields } from "@/lib/database/sync-fields";
+import { findCoverPhotos } from "./photo-repository";
+
+const isLive = eq(spots.deleted, false);
+const isLiveSession = eq(sessions.deleted, false);
+
+export const findSpot = async (db: Database, spotId: string): Promise<Spot | null> => {
+  const [spot] = await db
+    .select()
+    .from(spots)
+    .where(and(eq(spots.id, spotId), isLive));
+  return spot ?? null;
+};
+
+export const countSpots = async (db: Database): Promise<number> => {
+  const [row] = await db.select({ spotCount: count() }).from(spots).where(isLive);
+  return row?.spotCount ?? 0;
+};
 
 /** Returns every saved spot, newest first. */
 export const listSpots = (db: Database): Promise<Spot[]> =>
-  db.select().from(spots).where(eq(spots.deleted, false)).orderBy(desc(spots.createdAt));
+  db.select().from(spots).where(isLive).orderBy(desc(spots.createdAt));
+
+export const listSpotSummaries = async (db: Database): Promise<SpotSummary[]> => {
+  const isVisit = and(eq(sessions.spotId, spots.id), isLiveSession);
+  const coverSessionQuery = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .innerJoin(photos, and(eq(photos.sessionId, sessions.id), eq(photos.deleted, false)))
+    .where(isVisit)
+    // False sorts first, so any artwork outranks a later photo of the scene.
+    .orderBy(eq(photos.photoType, "scene"), desc(sessions.startedAt))
+    .limit(1);
+  const rows = await db
+    .select({
+      ...getTableColumns(spots),
+      visitCount: count(sessions.id),
+      lastVisitAt: max(sessions.startedAt),
+      coverSessionId: sql<string | null>`${coverSessionQuery}`,
+    })
+    .from(spots)
+    .leftJoin(sessions, isVisit)
+    .where(isLive)
+    .groupBy(spots.id);
+  const coverPhotos = await findCoverPhotos(
+    db,
+    rows.flatMap((row) => row.coverSessionId ?? []),
+  );
+  return rows.map(({ coverSessionId, ...spot }) => ({
+    ...spot,
+    coverPhoto: coverSessionId === null ? null : (coverPhotos[coverSessionId] ?? null),
+  }));
+};
+
+/** Returns the saved sessions at a spot, latest first. */
+export const listSpotVisits = async (db: Database, spotId: string): Promise<SpotVisit[]> => {
+  const spotSessions = await db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.spotId, spotId), isLiveSession))
+    .orderBy(desc(sessions.startedAt), desc(sessions.id));
+  const coverPhotos = await findCoverPhotos(
+    db,
+    spotSessions.map((session) => session.id),
+  );
+  return spotSessions.map((session) => ({ session, coverPhoto: coverPhotos[session.id] }));
+};
 
 export const insertSpot = async (db: Database, spot: NewRecord<Spot>): Promise<void> => {
   await db.insert(spots).values({ ...spot, ...buildInsertSyncFields() });

@@ -1,1 +1,107 @@
-export const map = {} as const;
+export const map = {
+  units: {
+    metres: "{{value}} m",
+    kilometres: "{{value}} km",
+    feet: "{{value}} ft",
+    miles: "{{value}} mi",
+  },
+  compassPoints: {
+    north: "north",
+    northEast: "north-east",
+    east: "east",
+    southEast: "south-east",
+    south: "south",
+    southWest: "south-west",
+    west: "west",
+    northWest: "north-west",
+  },
+  relativePosition: "{{distance}} {{direction}}",
+  atPosition: "you are here",
+  walkingTime: "about {{minutes}} min walk",
+  openInMaps: "Open in Maps",
+  noMapsApp: "No maps app was found on this phone.",
+  markers: {
+    spot: "{{name}}, {{visits}}",
+    cluster: "{{spotCount}} spots",
+    place: "{{name}}, {{type}}",
+    precise: "Your position",
+    approximate: "Your approximate position",
+  },
+  baseMap: {
+    google: "Google Maps",
+    offline: {
+      title: "The map needs a connection",
+      message: "Your spots and sessions still work.",
+    },
+    unconfigured: {
+      title: "Streets are not shown",
+      message: "This Pochade server has no map key. Your pins still work.",
+    },
+    failed: { title: "The streets could not be loaded", message: "Your pins still work." },
+  },
+  location: {
+    enable: "Enable location for nearby places",
+    centre: "Go to my position",
+    unavailable: "Your position could not be found. Check that location is switched on.",
+    approximate: {
+      title: "Your position is approximate",
+      message: "Allow precise location for true distances and to recognise your spots.",
+      action: "Settings",
+    },
+  },
+  nearby: {
+    toggle: "Nearby",
+    offline: "Nearby needs a connection",
+    searchArea: "Search this area",
+    placeCount_zero: "No places nearby",
+    placeCount_one: "{{count}} place nearby",
+    placeCount_other: "{{count}} places nearby",
+    filters: { all: "All", park: "Parks", garden: "Gardens", viewpoint: "Viewpoints" },
+    loading: "Looking nearby",
+    empty: {
+      title: "Nothing new within {{radius}}",
+      message: "Move the map to search another area, or add a spot of your own.",
+      filteredMessage: "There may be other kinds of place here.",
+      showAll: "Show all",
+    },
+    failures: {
+      network: { title: "Nearby needs a connection", message: "Check your signal and try again." },
+      server: { title: "Nearby is not answering", message: "The problem is on our side." },
+      position: {
+        title: "Your position could not be found",
+        message: "Check that location is switched on, or move the map to search an area.",
+      },
+    },
+  },
+  place: {
+    save: "Save this place",
+    saved: "Saved to your spots",
+    startedWithoutSpot: "All your free spots are in use, so this place was not saved.",
+    credits: {
+      seed: "Position is approximate",
+      openstreetmap: "© OpenStreetMap contributors",
+      geonames: "GeoNames, CC BY 4.0",
+    },
+  },
+  light: {
+    title: "Light today",
+    sunNow: "Sun now: {{direction}}, {{altitude}}° high",
+    sunDirection: "Sun in the {{direction}}",
+    sunDown: "The sun is down",
+    events: { sunrise: "Sunrise", goldenHourStart: "Golden hour", sunset: "Sunset" },
+    next: {
+      sunrise: "Sunrise {{time}}",
+      goldenHourEnd: "Golden until {{time}}",
+      goldenHourStart: "Golden hour {{time}}",
+      sunset: "Golden until {{time}}",
+      polarDay: "Daylight all day",
+      polarNight: "No sunrise today",
+    },
+    dayTypes: {
+      polarDay: "Midnight sun: it does not set here today.",
+      polarNight: "Polar night: the sun does not rise here today.",
+      lowSun: "The sun stays low, so the light is golden all day.",
+    },
+    deviceTimeZone: "Times are in your phone's time zone.",
+  },
+} as const;

@@ -1,0 +1,56 @@
+import { useQuery } from "@tanstack/react-query";
+import { isApproximateAccuracy } from "@/domain/spots/spot-proximity";
+import { usePermission } from "@/lib/queries/usePermission";
+import type { Position } from "@/lib/services/location.types";
+import { useServices } from "@/lib/services/ServicesContext";
+import { readPosition } from "./read-position";
+
+const POSITION_MAX_AGE_MS = 30_000;
+
+export type PositionStatus = "locating" | "denied" | "unavailable" | "approximate" | "precise";
+
+type CurrentPosition = {
+  status: PositionStatus;
+  /** The latest known position; it outlives a later request that fails. */
+  position: Position | null;
+  /** Resolves to null when the request fails. */
+  refreshPosition: () => Promise<Position | null>;
+};
+
+/** Never prompts. While `isTracking`, the position is read again each POSITION_MAX_AGE_MS. */
+export const usePosition = ({
+  isTracking = false,
+}: {
+  isTracking?: boolean;
+} = {}): CurrentPosition => {
+  const { location } = useServices();
+  const { status: permissionStatus } = usePermission("location");
+  const isGranted = permissionStatus === "granted";
+  const query = useQuery({
+    queryKey: ["position"],
+    queryFn: () => readPosition(location),
+    enabled: isGranted,
+    staleTime: POSITION_MAX_AGE_MS,
+    refetchInterval: isTracking && POSITION_MAX_AGE_MS,
+  });
+  const position = isGranted ? (query.data ?? null) : null;
+
+  const getStatus = (): PositionStatus => {
+    if (position !== null) {
+      return isApproximateAccuracy(position.accuracyMetres) ? "approximate" : "precise";
+    }
+    if (permissionStatus !== undefined && !isGranted) {
+      return "denied";
+    }
+    return query.isError ? "unavailable" : "locating";
+  };
+
+  return {
+    status: getStatus(),
+    position,
+    refreshPosition: async () => {
+      const result = await query.refetch();
+      return result.isSuccess ? result.data : null;
+    },
+  };
+};

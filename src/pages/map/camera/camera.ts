@@ -1,0 +1,20 @@
+import { wrapLongitude } from "@/domain/geo/geodesy";
+import type { Coordinates } from "@/domain/records/spot";
+import { findLastSpot, type SpotSummary } from "@/domain/spots/spot-summary";
+import type { MapCamera } from "@/lib/services/map-view.types";
+
+export const NEIGHBOURHOOD_ZOOM = 13.5;
+export const STREET_ZOOM = 15.5;
+
+const WORLD_CAMERA: MapCamera = { centre: { lat: 25, lng: 0 }, zoom: 1 };
+
+export const buildCamera = ({ lat, lng }: Coordinates, zoom: number): MapCamera => ({
+  centre: { lat, lng: wrapLongitude(lng) },
+  zoom,
+});
+
+/** Centres on the user, else on the last spot, else on the world. */
+export const getDefaultCamera = (position: Coordinates | null, spots: SpotSummary[]): MapCamera => {
+  const centre = position ?? findLastSpot(spots);
+  return centre === null ? WORLD_CAMERA : buildCamera(centre, NEIGHBOURHOOD_ZOOM);
+};

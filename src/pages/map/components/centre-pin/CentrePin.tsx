@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { SpotType } from "@/domain/records/spot";
+import { SpotPin } from "../spot-pin/SpotPin";
+
+/** A pin whose tip is at the centre of its parent, which shows a map. */
+export const CentrePin = ({ spotType }: { spotType: SpotType }): ReactElement => (
+  <View style={styles.upperHalf}>
+    <SpotPin spot={{ type: spotType, visitCount: 0, coverPhoto: null }} isSelected />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  upperHalf: {
+    position: "absolute",
+    top: 0,
+    width: "100%",
+    height: "50%",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    pointerEvents: "none",
+  },
+});
