@@ -1,1 +1,111 @@
-export const photos = {} as const;
+export const photos = {
+  types: { scene: "Scene", progress: "In progress", finished: "Finished" },
+  position: "{{number}} of {{total}}",
+  description: "Photo {{number}} of {{total}}, {{label}}",
+  grid: {
+    title: "Photos",
+    count: "{{total}} photos",
+    takenAt: "at {{minutes}} min",
+    hint_one: "Tap to crop or check values",
+    hint_other: "Tap to open, hold to reorder",
+  },
+  gallery: {
+    open: "Open photo {{number}} of {{total}}",
+    caption_one: "{{label}}",
+    caption_other: "{{label}} · {{number}} / {{total}}",
+  },
+  add: {
+    label: "Add photo",
+    progress_one: "Adding",
+    progress_other: "Adding {{number}} of {{count}}",
+    sessionFull: "A session holds up to {{maxCount}} photos. Delete one to make room.",
+    pickerFailed: "Your phone could not hand over the photo. Please try again.",
+    failureTitle_one: "1 photo was not added",
+    failureTitle_other: "{{count}} photos were not added",
+    failures: {
+      unreadable: "{{name}} could not be opened as a picture.",
+      storage: "{{name}} could not be saved. Your phone may be full.",
+    },
+    unnamedImage: "Photo {{number}}",
+  },
+  source: {
+    title: "Add a photo",
+    camera: "Take a photo",
+    cameraTip: "Open shade gives the truest colour",
+    library: "Choose from library",
+    capacity_one: "Room for 1 photo",
+    capacity_other: "Room for {{count}} photos",
+    cameraOff: "The camera is off",
+    cameraOffMessage: "Allow it to photograph your work from here.",
+    allowCamera: "Allow",
+    openSettings: "Settings",
+  },
+  star: {
+    label: "Mark photo as portfolio",
+    add: "Star",
+    remove: "Unstar",
+    removed: "Removed from your portfolio",
+  },
+  move: {
+    earlier: "Move earlier",
+    later: "Move later",
+    done: "Moved to position {{number}} of {{total}}",
+  },
+  viewer: { crop: "Crop", share: "Share", downloading: "Fetching the full-size photo" },
+  delete: {
+    label: "Delete photo",
+    title: "Delete this photo?",
+    message: "It will be removed from this session. This cannot be undone.",
+    starredMessage:
+      "It will be removed from this session and from your portfolio. This cannot be undone.",
+  },
+  crop: {
+    title: "Crop and rotate",
+    hint: "Drag the corners to the edges of your work.",
+    replacesOriginal: "Saving replaces the original photo.",
+    size: "{{width}} × {{height}} px",
+    rotate: "Rotate",
+    reset: "Reset",
+    save: "Save photo",
+    corners: {
+      topLeft: "Top left corner",
+      topRight: "Top right corner",
+      bottomLeft: "Bottom left corner",
+      bottomRight: "Bottom right corner",
+    },
+    cornerPosition: "{{x}}% across, {{y}}% down",
+  },
+  values: {
+    title: "Values",
+    compare: "Compare with colour",
+    colorImage: "The photo in colour",
+    modes: {
+      greyscale: {
+        label: "Greyscale",
+        image: "The photo in greyscale",
+        hint: "Does it still read without its colour?",
+      },
+      fourSteps: {
+        label: "4 values",
+        image: "The photo in 4 values",
+        hint: "Is the strongest contrast at your focal point?",
+      },
+      threeSteps: {
+        label: "3 values",
+        image: "The photo in 3 values",
+        hint: "Light, mid and dark: let one of them lead.",
+      },
+      twoSteps: {
+        label: "2 values",
+        image: "The photo in 2 values",
+        hint: "A notan: do the big shapes hold together?",
+      },
+    },
+  },
+  errors: {
+    offline: "The full-size photo is not on this phone yet. Needs connection.",
+    notUploaded: "Your other device has not backed this photo up yet.",
+    server: "Pochade's server could not send this photo. Please try again.",
+    unreadable: "This photo could not be opened.",
+  },
+} as const;

@@ -1,0 +1,20 @@
+import { useMutation } from "@tanstack/react-query";
+import { getCropRect, type PhotoEdit } from "@/domain/photos/crop";
+import { replacePhoto } from "@/lib/database/repositories/photo-repository";
+import { storePhoto } from "@/lib/photos/editing/photo-storage";
+import { usePhotoStorage } from "@/lib/photos/editing/usePhotoStorage";
+import type { LocalMutation } from "@/lib/queries/local-mutation";
+import type { CropSource } from "./useCropSourceQuery";
+
+export const useSaveCropMutation = ({ photo, uri }: CropSource): LocalMutation<PhotoEdit> => {
+  const storage = usePhotoStorage();
+  return useMutation({
+    mutationFn: (edit) =>
+      storePhoto(
+        storage,
+        { uri, rotationDegrees: edit.rotationDegrees, crop: getCropRect(photo, edit) },
+        (db, image) => replacePhoto(db, photo.id, image),
+      ),
+    meta: { isLocalWrite: true },
+  });
+};

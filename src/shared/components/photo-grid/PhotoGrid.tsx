@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getMinutesIntoSession } from "@/domain/photos/photo-timing";
+import { PLAN_LIMITS } from "@/domain/premium/plan-limits";
+import type { LocalPhoto } from "@/domain/records/photo";
+import type { Timestamp } from "@/domain/records/synced-record";
+import { usePlan } from "@/lib/billing/usePlan";
+import { useSessionPhotosQuery } from "@/lib/photos/photo-queries";
+import type { PhotosAddedHandler } from "@/shared/components/add-photo-button/hooks/useAddPhotos";
+import { ImportFailures } from "@/shared/components/import-failures/ImportFailures";
+import { QueryContent } from "@/shared/components/query-content/QueryContent";
+import { SortablePhotos } from "@/shared/components/sortable-photos/SortablePhotos";
+import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
+import { Section } from "@/shared/ui/section/Section";
+import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
+import { Text } from "@/shared/ui/text/Text";
+import { SPACING } from "@/theme/layout.constant";
+import { useIsSessionSaved } from "./hooks/useIsSessionSaved";
+
+const TILE_ASPECT_RATIOS = { timer: 4 / 5, form: 1 };
+
+type PhotoGridProps = {
+  sessionId: string;
+  startedAt: Timestamp;
+  variant: "timer" | "form";
+  onPhotosAdded?: PhotosAddedHandler;
+};
+
+/** The Photos section of a session or a draft. Each change is written at once. */
+export const PhotoGrid = ({
+  sessionId,
+  startedAt,
+  variant,
+  onPhotosAdded,
+}: PhotoGridProps): ReactElement => {
+  const { t } = useTranslation();
+  const query = useSessionPhotosQuery(sessionId);
+  // A draft's photos are not uploaded, so they have no state to show.
+  const isSaved = useIsSessionSaved(sessionId);
+  const maxCount = PLAN_LIMITS[usePlan()].photosPerSession;
+  const photoCount = query.data?.length ?? 0;
+  const aspectRatio = TILE_ASPECT_RATIOS[variant];
+  const countLabel =
+    photoCount > maxCount
+      ? t("photos.grid.count", { total: photoCount })
+      : t("photos.position", { number: photoCount, total: maxCount });
+
+  const getLabel = ({ takenAt, photoType }: LocalPhoto): string => {
+    const minutes = getMinutesIntoSession(takenAt, startedAt);
+    return variant === "timer" && photoType === "progress" && minutes !== null
+      ? t("photos.grid.takenAt", { minutes })
+      : t(`photos.types.${photoType}`);
+  };
+
+  return (
+    <Section title={t("photos.grid.title")} detail={query.data && countLabel}>
+      <QueryContent query={query} skeleton={<Skeleton width="32%" aspectRatio={aspectRatio} />}>
+        {(photos) => (
+          <>
+            <SortablePhotos
+              sessionId={sessionId}
+              photos={photos}
+              aspectRatio={aspectRatio}
+              hasStars={variant === "form"}
+              getLabel={getLabel}
+              onPhotosAdded={onPhotosAdded}
+            />
+            {photos.length > 0 && (
+              <View style={styles.footer}>
+                <Text variant="footnote" color="textSecondary">
+                  {t("photos.grid.hint", { count: photos.length })}
+                </Text>
+                {isSaved && <UploadStatus photos={photos} />}
+              </View>
+            )}
+          </>
+        )}
+      </QueryContent>
+      <ImportFailures sessionId={sessionId} />
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
+});

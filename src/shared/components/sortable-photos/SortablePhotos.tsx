@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from "react";
+import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
+import { buildMove, type ItemMove } from "@/domain/ordering/order-keys";
+import type { LocalPhoto } from "@/domain/records/photo";
+import { moveSessionPhoto } from "@/lib/database/repositories/photo-repository";
+import { playHaptic } from "@/lib/haptics/play-haptic";
+import { useLocalMutation } from "@/lib/queries/local-mutation";
+import { AddPhotoButton } from "@/shared/components/add-photo-button/AddPhotoButton";
+import type { PhotosAddedHandler } from "@/shared/components/add-photo-button/hooks/useAddPhotos";
+import { PhotoTile } from "@/shared/components/photo-tile/PhotoTile";
+import { SessionPhotoViewer } from "@/shared/components/session-photo-viewer/SessionPhotoViewer";
+import { StarButton } from "@/shared/components/star-button/StarButton";
+import { SPACING } from "@/theme/layout.constant";
+
+const COLUMN_COUNT = 3;
+const ADD_BUTTON_KEY = "addButton";
+
+type GridItem = LocalPhoto | typeof ADD_BUTTON_KEY;
+
+type SortablePhotosProps = {
+  sessionId: string;
+  photos: LocalPhoto[];
+  aspectRatio: number;
+  hasStars: boolean;
+  getLabel: (photo: LocalPhoto) => string;
+  onPhotosAdded?: PhotosAddedHandler;
+};
+
+/** Tiles that open the viewer when tapped and move when held, followed by the add button. */
+export const SortablePhotos = ({
+  sessionId,
+  photos,
+  aspectRatio,
+  hasStars,
+  getLabel,
+  onPhotosAdded,
+}: SortablePhotosProps): ReactElement => {
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const { mutate: writeMove } = useLocalMutation((db, move: ItemMove) =>
+    moveSessionPhoto(db, sessionId, move),
+  );
+
+  const movePhoto = (photoId: string, toIndex: number): void =>
+    writeMove(buildMove(photos, photoId, toIndex));
+
+  const renderItem: SortableGridRenderItem<GridItem> = ({ item, index }) =>
+    item === ADD_BUTTON_KEY ? (
+      <Sortable.Handle mode="fixed-order">
+        <AddPhotoButton
+          sessionId={sessionId}
+          photoCount={photos.length}
+          onPhotosAdded={onPhotosAdded}
+          style={{ aspectRatio }}
+        />
+      </Sortable.Handle>
+    ) : (
+      <>
+        <Sortable.Handle>
+          <PhotoTile
+            photo={item}
+            index={index}
+            photoCount={photos.length}
+            label={getLabel(item)}
+            aspectRatio={aspectRatio}
+            onPress={() => setViewerIndex(index)}
+            onMove={(toIndex) => movePhoto(item.id, toIndex)}
+          />
+        </Sortable.Handle>
+        {hasStars && <StarButton photo={item} />}
+      </>
+    );
+
+  return (
+    <>
+      <Sortable.Grid<GridItem>
+        customHandle
+        data={[...photos, ADD_BUTTON_KEY]}
+        renderItem={renderItem}
+        columns={COLUMN_COUNT}
+        rowGap={SPACING.sm}
+        columnGap={SPACING.sm}
+        sortEnabled={photos.length > 1}
+        onDragStart={() => playHaptic("impact")}
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (toIndex !== fromIndex) {
+            movePhoto(key, toIndex);
+          }
+        }}
+      />
+      {viewerIndex !== null && (
+        <SessionPhotoViewer
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
+    </>
+  );
+};
