@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { SessionDraft } from "@/domain/records/session";
+import { formatTime } from "@/lib/i18n/format-date";
+import { ElapsedTime } from "@/shared/components/elapsed-time/ElapsedTime";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
+import { Text } from "@/shared/ui/text/Text";
+import { useAppTheme } from "@/theme/hooks/useAppTheme";
+import { SPACING } from "@/theme/layout.constant";
+import { TimerControls } from "../timer-controls/TimerControls";
+
+export const ActiveSession = ({ draft }: { draft: SessionDraft }): ReactElement => {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const isRunning = draft.pausedAt === null;
+
+  return (
+    <>
+      <ScreenScroll>
+        <View style={styles.clock}>
+          <View style={styles.status}>
+            <View
+              style={[styles.dot, { backgroundColor: isRunning ? colors.streak : colors.outline }]}
+            />
+            <Text variant="metadata" color="textSecondary">
+              {t(isRunning ? "sessions.timer.started" : "sessions.timer.paused", {
+                time: formatTime(draft.pausedAt ?? draft.startedAt),
+              })}
+            </Text>
+          </View>
+          <ElapsedTime
+            draft={draft}
+            variant="timer"
+            color={isRunning ? "textPrimary" : "textSecondary"}
+          />
+        </View>
+      </ScreenScroll>
+      <TimerControls draft={draft} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  clock: { alignItems: "center", gap: SPACING.xs, paddingTop: SPACING.xl },
+  status: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { EndedDraft } from "@/domain/sessions/timer";
+import { reopenTimer } from "@/domain/sessions/timer";
+import {
+  saveDraftAsSession,
+  updateDraft,
+} from "@/lib/database/repositories/session-draft-repository";
+import { playHaptic } from "@/lib/haptics/play-haptic";
+import { useLocalMutation } from "@/lib/queries/local-mutation";
+import { LinkButton } from "@/shared/ui/link-button/LinkButton";
+import { useSessionForm } from "../../form/useSessionForm";
+import { useDraftAutosave } from "../../hooks/useDraftAutosave";
+import { SessionForm } from "../session-form/SessionForm";
+
+export const DraftForm = ({ draft }: { draft: EndedDraft }): ReactElement => {
+  const { t } = useTranslation();
+  const form = useSessionForm(draft);
+  const saveMutation = useLocalMutation(saveDraftAsSession);
+  const reopenMutation = useLocalMutation((db) => updateDraft(db, draft.id, reopenTimer(draft)));
+  useDraftAutosave(draft, form);
+
+  const showSummary = (): void => {
+    playHaptic("success");
+    router.dismissTo({ pathname: "/", params: { savedSessionId: draft.id } });
+  };
+
+  return (
+    <SessionForm
+      form={form}
+      isSaving={saveMutation.isPending}
+      onSave={(fields) => saveMutation.mutate({ ...draft, ...fields }, { onSuccess: showSummary })}
+    >
+      {draft.origin === "timer" && (
+        <LinkButton label={t("sessions.form.reopenTimer")} onPress={reopenMutation.mutate} />
+      )}
+    </SessionForm>
+  );
+};

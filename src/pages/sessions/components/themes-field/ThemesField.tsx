@@ -1,0 +1,75 @@
+import uniq from "lodash/uniq";
+import xor from "lodash/xor";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { findThemesError } from "@/domain/sessions/themes";
+import { Chip } from "@/shared/ui/chip/Chip";
+import { ChipGroup } from "@/shared/ui/chip-group/ChipGroup";
+import { Section } from "@/shared/ui/section/Section";
+import { showToast } from "@/shared/ui/toast-host/toast-store";
+import { formatThemesError } from "../../form/session-schema";
+import type { SessionFieldProps } from "../../form/useSessionForm";
+import { useUsedThemesQuery } from "../../hooks/useUsedThemesQuery";
+import { ThemeDialog } from "../theme-dialog/ThemeDialog";
+
+const SUGGESTED_THEME_COUNT = 6;
+const SAMPLED_SESSION_COUNT = 100;
+
+export const ThemesField = ({ control }: SessionFieldProps): ReactElement => {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: "themes" });
+  const { data: usedThemes = [] } = useUsedThemesQuery(SAMPLED_SESSION_COUNT);
+  // A deselected theme keeps its chip, so that a mistaken press loses no typed text.
+  const [sessionThemes, setSessionThemes] = useState(field.value);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const defaultThemes = t("sessions.themes.suggestions", { returnObjects: true });
+  const suggestedThemes = uniq([...usedThemes, ...defaultThemes]).slice(0, SUGGESTED_THEME_COUNT);
+
+  const toggleTheme = (theme: string): void => {
+    const themes = xor(field.value, [theme]);
+    const error = findThemesError(themes);
+    if (error === null) {
+      field.onChange(themes);
+    } else {
+      showToast({ message: formatThemesError(error) });
+    }
+  };
+
+  const applyTypedThemes = (themes: string[]): void => {
+    field.onChange(themes);
+    setSessionThemes([...sessionThemes, ...themes]);
+    setIsDialogOpen(false);
+  };
+
+  return (
+    <Section title={t("sessions.themes.title")}>
+      <ChipGroup>
+        {uniq([...suggestedThemes, ...sessionThemes, ...field.value]).map((theme) => (
+          <Chip
+            key={theme}
+            role="checkbox"
+            label={theme}
+            isSelected={field.value.includes(theme)}
+            onPress={() => toggleTheme(theme)}
+          />
+        ))}
+        <Chip
+          icon={Plus}
+          label={t("sessions.themes.add")}
+          accessibilityLabel={t("sessions.themes.addTitle")}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </ChipGroup>
+      {isDialogOpen && (
+        <ThemeDialog
+          themes={field.value}
+          onChange={applyTypedThemes}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </Section>
+  );
+};

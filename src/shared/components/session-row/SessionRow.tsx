@@ -1,0 +1,80 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { selectCoverPhoto } from "@/domain/photos/cover-photo";
+import type { SessionPreview } from "@/domain/sessions/session-preview";
+import { getSessionDate } from "@/domain/time/local-date";
+import { formatDate } from "@/lib/i18n/format-date";
+import { formatMinutes } from "@/lib/i18n/format-number";
+import { formatSessionTitle } from "@/lib/i18n/format-session";
+import { PaletteStrip } from "@/shared/components/palette-strip/PaletteStrip";
+import { SessionCover } from "@/shared/components/session-cover/SessionCover";
+import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
+import { Text } from "@/shared/ui/text/Text";
+import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { SPACING } from "@/theme/layout.constant";
+
+const COVER_SIZE = 72;
+const STATUS_LINE_HEIGHT = 20;
+
+export const SessionRow = ({ preview }: { preview: SessionPreview }): ReactElement => {
+  const { t } = useTranslation();
+  const { session, photos, spotName } = preview;
+  const hasFailedUpload = photos.some(({ uploadState }) => uploadState === "failed");
+  const details = [
+    t(`common.media.${session.medium}`),
+    formatMinutes(session.durationMin),
+    spotName ?? t("common.noSpot"),
+  ];
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={() => router.navigate(`/sessions/${session.id}`)} style={styles.button}>
+        <SessionCover
+          session={session}
+          coverPhoto={selectCoverPhoto(photos)}
+          style={styles.cover}
+        />
+        <View style={[styles.text, hasFailedUpload && styles.textAboveStatus]}>
+          <View style={styles.titleRow}>
+            <Text variant="label" numberOfLines={1} style={styles.title}>
+              {formatSessionTitle(session)}
+            </Text>
+            <Text variant="metadata" color="textSecondary">
+              {formatDate(getSessionDate(session), "weekdayDay")}
+            </Text>
+          </View>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {details.join(" · ")}
+          </Text>
+          {!hasFailedUpload && session.palette.length > 0 && (
+            <PaletteStrip palette={session.palette} style={styles.palette} />
+          )}
+        </View>
+      </Touchable>
+      {hasFailedUpload && (
+        <View style={styles.status}>
+          <UploadStatus photos={photos} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+  button: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  cover: { width: COVER_SIZE, height: COVER_SIZE },
+  text: { flex: 1, gap: 2 },
+  textAboveStatus: { paddingBottom: STATUS_LINE_HEIGHT },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  title: { flex: 1 },
+  palette: { width: 96, height: 8, marginTop: 2 },
+  // The retry button cannot be nested in the row's button, so it overlaps that button's last line.
+  status: {
+    alignSelf: "flex-start",
+    marginTop: -STATUS_LINE_HEIGHT,
+    marginLeft: COVER_SIZE + SPACING.md,
+  },
+});
