@@ -78,8 +78,8 @@ CREATE TABLE `photos` (
 CREATE INDEX `photos_pending` ON `photos` (`isPending`);--> statement-breakpoint
 CREATE INDEX `photos_session` ON `photos` (`sessionId`,`sessionOrder`);--> statement-breakpoint
 CREATE INDEX `photos_portfolio` ON `photos` (`inPortfolio`,`portfolioOrder`,`id`);--> statement-breakpoint
-CREATE INDEX `photos_upload_state` ON `photos` (`uploadState`);--> statement-breakpoint
-CREATE INDEX `photos_thumbnail_path` ON `photos` (`thumbnailPath`,`takenAt`);--> statement-breakpoint
+CREATE INDEX `photos_upload_state` ON `photos` (`uploadState`,`filePath`);--> statement-breakpoint
+CREATE INDEX `photos_thumbnail_path` ON `photos` (`thumbnailPath`,`storageKey`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

@@ -31,7 +31,7 @@ export const photos = sqliteTable(
     index("photos_pending").on(table.isPending),
     index("photos_session").on(table.sessionId, table.sessionOrder),
     index("photos_portfolio").on(table.inPortfolio, table.portfolioOrder, table.id),
-    index("photos_upload_state").on(table.uploadState),
-    index("photos_thumbnail_path").on(table.thumbnailPath, table.takenAt),
+    index("photos_upload_state").on(table.uploadState, table.filePath),
+    index("photos_thumbnail_path").on(table.thumbnailPath, table.storageKey),
   ],
 );
