@@ -92,7 +92,8 @@ export const definePhotoContract = (target: ApiTarget): void => {
 
     const { data } = await exportAccount({ client });
 
-    const response = await target.fetch(String(data.archives[0]?.url));
+    const { pathname } = new URL(String(data.archives[0]?.url));
+    const response = await target.fetch(`${target.apiBaseUrl}${pathname}`);
     const archive = await JSZip.loadAsync(await response.arrayBuffer());
     expect(Object.keys(archive.files)).toEqual([expect.stringMatching(/\.jpg$/)]);
   });

@@ -34,6 +34,7 @@ export const backup = {
   failedSection: "Not backed up",
   waitingSection: "Waiting",
   unlistedFailures: "and {{count, number}} more",
+  openSession: "Open {{title}}",
   uploadStates: {
     done: "Backed up",
     pending: "Waiting to back up",

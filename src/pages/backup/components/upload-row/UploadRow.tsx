@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,21 +10,28 @@ import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Text } from "@/shared/ui/text/Text";
+import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { SPACING } from "@/theme/layout.constant";
 
 export const UploadRow = ({ upload, session }: SessionUpload): ReactElement => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const title = formatSessionTitle(session);
   const { uploadFailure, nextUploadAt } = upload;
   const isRetryScheduled = isOnline && upload.uploadState === "pending" && nextUploadAt !== null;
 
   return (
     <View style={styles.row}>
-      <PhotoImage photo={upload} size="thumbnail" style={styles.thumbnail} />
+      <Touchable
+        aria-label={t("backup.openSession", { title })}
+        onPress={() => router.navigate(`/sessions/${session.id}`)}
+      >
+        <PhotoImage photo={upload} size="thumbnail" style={styles.thumbnail} />
+      </Touchable>
       <View style={styles.details}>
         <View style={styles.titleLine}>
           <Text variant="label" numberOfLines={1} style={styles.title}>
-            {formatSessionTitle(session)}
+            {title}
           </Text>
           <Text variant="metadata" color="textSecondary">
             {formatDate(getSessionDate(session), "dayMonth")}
