@@ -38,6 +38,7 @@ export const PREMIUM_DEMO_ACCOUNT: DemoAccount = {
   goals: [
     { type: "sessionsPerWeek", target: 4, targetUnit: "count" },
     { type: "minutesPerWeek", target: 6, targetUnit: "hours" },
+    { type: "newSpotsPerMonth", target: 2, targetUnit: "count" },
   ],
   sessions: [...MARA_PAINTINGS, ...MARA_STUDIES],
 };
