@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { GoalsScreen } from "@/pages/goals/screens/GoalsScreen";
+
+export default function GoalsRoute(): ReactElement {
+  return <GoalsScreen />;
+}

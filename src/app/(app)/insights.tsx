@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { InsightsScreen } from "@/pages/insights/screens/InsightsScreen";
+
+export default function InsightsRoute(): ReactElement {
+  return <InsightsScreen />;
+}

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Challenge } from "@/domain/challenges/challenge-catalogue";
+import { formatChallengeDetails } from "@/lib/i18n/format-progress";
+import { FundamentalArt } from "@/shared/components/fundamental-art/FundamentalArt";
+import { SplitRow } from "@/shared/components/split-row/SplitRow";
+import { Card } from "@/shared/ui/card/Card";
+import { Text } from "@/shared/ui/text/Text";
+import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { SPACING } from "@/theme/layout.constant";
+
+type ChallengeRowProps = {
+  challenge: Challenge;
+  onPress: () => void;
+  isPromptShown?: boolean;
+  /** Drawn opposite the title. */
+  children?: ReactNode;
+};
+
+export const ChallengeRow = ({
+  challenge,
+  onPress,
+  isPromptShown = false,
+  children,
+}: ChallengeRowProps): ReactElement => {
+  const { t } = useTranslation();
+  const { id, fundamental } = challenge;
+  return (
+    <Touchable onPress={() => onPress()}>
+      <Card style={styles.card}>
+        <FundamentalArt fundamental={fundamental} size={56} />
+        <View style={styles.content}>
+          <SplitRow>
+            <Text variant="label">{t(`challenges.catalogue.${id}.title`)}</Text>
+            {children}
+          </SplitRow>
+          {isPromptShown && (
+            <Text variant="caption" color="textSecondary">
+              {t(`challenges.catalogue.${id}.prompt`)}
+            </Text>
+          )}
+          <Text variant="metadata" color="textSecondary">
+            {`${t(`challenges.fundamentals.${fundamental}.name`)} · ${formatChallengeDetails(challenge)}`}
+          </Text>
+        </View>
+      </Card>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
+  content: { flex: 1, gap: 2 },
+});
