@@ -7,7 +7,7 @@ const HORIZON_ALTITUDE_DEGREES = -0.35;
 
 const LIGHT_EVENT_NAMES = ["sunrise", "goldenHourEnd", "goldenHourStart", "sunset"] as const;
 
-export type LightEventName = (typeof LIGHT_EVENT_NAMES)[number];
+type LightEventName = (typeof LIGHT_EVENT_NAMES)[number];
 
 /**
  * `goldenHourEnd` is in the morning and `goldenHourStart` in the evening. An event is null on a
@@ -19,7 +19,7 @@ export type Daylight = Record<LightEventName, Date | null> & {
 };
 
 /** In degrees: `azimuth` clockwise from north, `altitude` above the horizon. */
-export type SunPosition = { azimuth: number; altitude: number };
+type SunPosition = { azimuth: number; altitude: number };
 
 type LightEvent = { name: LightEventName; time: Date };
 

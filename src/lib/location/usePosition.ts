@@ -7,7 +7,7 @@ import { readPosition } from "./read-position";
 
 const POSITION_MAX_AGE_MS = 30_000;
 
-export type PositionStatus = "locating" | "denied" | "unavailable" | "approximate" | "precise";
+type PositionStatus = "locating" | "denied" | "unavailable" | "approximate" | "precise";
 
 type CurrentPosition = {
   status: PositionStatus;

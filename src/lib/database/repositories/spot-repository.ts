@@ -1,8 +1,8 @@
 import { and, count, desc, eq, getTableColumns, max, sql } from "drizzle-orm";
+import type { Session } from "@/domain/records/session";
 import type { Spot } from "@/domain/records/spot";
 import type { NewRecord, RecordPatch } from "@/domain/records/synced-record";
 import type { SpotSummary } from "@/domain/spots/spot-summary";
-import type { SpotVisit } from "@/domain/spots/spot-visits";
 import type { Database } from "@/lib/database/local-store";
 import { photos } from "@/lib/database/schema/photos";
 import { sessions } from "@/lib/database/schema/sessions";
@@ -62,21 +62,19 @@ export const listSpotSummaries = async (db: Database): Promise<SpotSummary[]> =>
 };
 
 /** Returns the saved sessions at a spot, latest first. */
-export const listSpotVisits = async (db: Database, spotId: string): Promise<SpotVisit[]> => {
-  const spotSessions = await db
+export const listSpotSessions = (db: Database, spotId: string): Promise<Session[]> =>
+  db
     .select()
     .from(sessions)
     .where(and(eq(sessions.spotId, spotId), isLiveSession))
     .orderBy(desc(sessions.startedAt), desc(sessions.id));
-  const coverPhotos = await findCoverPhotos(
-    db,
-    spotSessions.map((session) => session.id),
-  );
-  return spotSessions.map((session) => ({ session, coverPhoto: coverPhotos[session.id] }));
-};
 
+/** Inserting the same id again changes nothing. */
 export const insertSpot = async (db: Database, spot: NewRecord<Spot>): Promise<void> => {
-  await db.insert(spots).values({ ...spot, ...buildInsertSyncFields() });
+  await db
+    .insert(spots)
+    .values({ ...spot, ...buildInsertSyncFields() })
+    .onConflictDoNothing();
 };
 
 export const updateSpot = async (

@@ -21,7 +21,7 @@ export const buildPositionMarker = (position: Position): MapMarker => {
   };
 };
 
-export const buildSpotMarker = (spot: SpotSummary, isSelected: boolean): MapMarker => ({
+const buildSpotMarker = (spot: SpotSummary, isSelected: boolean): MapMarker => ({
   id: `spot:${spot.id}`,
   coordinates: spot,
   anchor: "bottom",
@@ -32,13 +32,12 @@ export const buildSpotMarker = (spot: SpotSummary, isSelected: boolean): MapMark
   content: <SpotPin spot={spot} isSelected={isSelected} />,
 });
 
-export const buildClusterMarker = ({
-  coordinates,
-  leadSpot,
-  spotCount,
-}: SpotCluster): MapMarker => {
+export const buildClusterMarker = (
+  { coordinates, leadSpot, spotCount }: SpotCluster,
+  isSelected: boolean,
+): MapMarker => {
   if (spotCount === 1) {
-    return buildSpotMarker(leadSpot, false);
+    return buildSpotMarker(leadSpot, isSelected);
   }
   return {
     id: `cluster:${leadSpot.id}`,

@@ -63,9 +63,13 @@ export const map = {
       message: "Move the map to search another area, or add a spot of your own.",
       filteredMessage: "There may be other kinds of place here.",
       showAll: "Show all",
+      addSpot: "Add a spot here",
     },
     failures: {
-      network: { title: "Nearby needs a connection", message: "Check your signal and try again." },
+      network: {
+        title: "Pochade could not be reached",
+        message: "Check your signal and try again.",
+      },
       server: { title: "Nearby is not answering", message: "The problem is on our side." },
       position: {
         title: "Your position could not be found",
@@ -76,7 +80,7 @@ export const map = {
   place: {
     save: "Save this place",
     saved: "Saved to your spots",
-    startedWithoutSpot: "All your free spots are in use, so this place was not saved.",
+    startedWithoutSpot: "This place was not added to your spots.",
     credits: {
       seed: "Position is approximate",
       openstreetmap: "© OpenStreetMap contributors",

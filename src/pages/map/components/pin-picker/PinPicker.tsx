@@ -76,7 +76,7 @@ export const PinPicker = ({
           initialCamera={initialCamera}
           markers={[
             ...(position ? [buildPositionMarker(position)] : []),
-            ...clusters.map(buildClusterMarker),
+            ...clusters.map((cluster) => buildClusterMarker(cluster, false)),
           ]}
           onViewportChange={(nextViewport) => setViewport(nextViewport)}
         />

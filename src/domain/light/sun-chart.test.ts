@@ -1,0 +1,53 @@
+import fc from "fast-check";
+import type { Coordinates } from "@/domain/records/spot";
+import { calculateDaylight } from "./daylight";
+import { buildSunChart } from "./sun-chart";
+
+const buildChart = (coordinates: Coordinates, now: Date) =>
+  buildSunChart(coordinates, calculateDaylight(coordinates, now), now);
+
+it("puts the sun at the top centre at solar noon", () => {
+  const { sun } = buildChart({ lat: 51.5, lng: 0 }, new Date("2027-06-21T12:02:00Z"));
+
+  expect(sun).toEqual({ x: expect.closeTo(0.5), y: expect.closeTo(1) });
+});
+
+it("draws no night in polar day", () => {
+  const { daySpan } = buildChart({ lat: 78, lng: 15 }, new Date("2027-06-21T12:00:00Z"));
+
+  expect(daySpan).toEqual({ start: 0, end: 1 });
+});
+
+it("draws no day in polar night", () => {
+  const { daySpan } = buildChart({ lat: 78, lng: 15 }, new Date("2027-12-21T12:00:00Z"));
+
+  expect(daySpan).toBeNull();
+});
+
+it("draws the whole day as golden when the sun stays low", () => {
+  const { highSunSpan } = buildChart({ lat: 64, lng: -22 }, new Date("2027-12-21T13:00:00Z"));
+
+  expect(highSunSpan).toBeNull();
+});
+
+it("stays inside the chart at any place and time", () => {
+  const coordinatesArbitrary = fc.record({
+    lat: fc.integer({ min: -90, max: 90 }),
+    lng: fc.integer({ min: -180, max: 180 }),
+  });
+  const instantArbitrary = fc.date({
+    min: new Date("2027-01-01"),
+    max: new Date("2028-01-01"),
+    noInvalidDate: true,
+  });
+
+  fc.assert(
+    fc.property(coordinatesArbitrary, instantArbitrary, (coordinates, now) => {
+      const { path, sun } = buildChart(coordinates, now);
+      const values = [...path, sun ?? {}].flatMap((point) => Object.values<number>(point));
+
+      expect(values.filter((value) => !(value > -0.01 && value < 1.01))).toEqual([]);
+    }),
+    { seed: 5, numRuns: 300 },
+  );
+});

@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { calculateDistanceMetres } from "@/domain/geo/geodesy";
+import { calculateDaylight, findSunPosition } from "@/domain/light/daylight";
+import { buildSunChart } from "@/domain/light/sun-chart";
+import type { Coordinates } from "@/domain/records/spot";
+import { formatTime } from "@/lib/i18n/format-date";
+import { formatBearing } from "@/lib/i18n/format-distance";
+import { usePosition } from "@/lib/location/usePosition";
+import { useCurrentMinute } from "@/shared/hooks/useCurrentMinute";
+import { Card } from "@/shared/ui/card/Card";
+import { Text } from "@/shared/ui/text/Text";
+import { SPACING } from "@/theme/layout.constant";
+import { SunChart } from "../sun-chart/SunChart";
+
+// Further than this from the user, a place may be in another time zone than their phone.
+const SAME_TIME_ZONE_RADIUS_METRES = 50_000;
+
+const EVENT_COLUMNS = [
+  { name: "sunrise", align: undefined },
+  { name: "goldenHourStart", align: "center" },
+  { name: "sunset", align: "right" },
+] as const;
+
+export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactElement => {
+  const { t } = useTranslation();
+  const now = useCurrentMinute();
+  const { position } = usePosition();
+  const daylight = calculateDaylight(coordinates, now);
+  const sun = findSunPosition(coordinates, now);
+  const isNearUser =
+    position !== null &&
+    calculateDistanceMetres(position, coordinates) <= SAME_TIME_ZONE_RADIUS_METRES;
+  const columns = EVENT_COLUMNS.flatMap((column) => {
+    const time = daylight[column.name];
+    return time ? [{ ...column, time }] : [];
+  });
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="section">
+          {t("map.light.title")}
+        </Text>
+        <Text variant="metadata" color="textSecondary">
+          {sun
+            ? t("map.light.sunNow", {
+                direction: formatBearing(sun.azimuth),
+                altitude: Math.round(sun.altitude),
+              })
+            : t("map.light.sunDown")}
+        </Text>
+      </View>
+      <SunChart chart={buildSunChart(coordinates, daylight, now)} />
+      {columns.length > 0 && (
+        <View style={styles.events}>
+          {columns.map(({ name, align, time }) => (
+            <View key={name} accessible style={styles.event}>
+              <Text variant="label" align={align}>
+                {formatTime(time.toISOString())}
+              </Text>
+              <Text variant="metadata" color="textSecondary" align={align}>
+                {t(`map.light.events.${name}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {daylight.dayType !== "regular" && (
+        <Text variant="caption">{t(`map.light.dayTypes.${daylight.dayType}`)}</Text>
+      )}
+      {columns.length > 0 && !isNearUser && (
+        <Text variant="footnote" color="textSecondary">
+          {t("map.light.deviceTimeZone")}
+        </Text>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+  events: { flexDirection: "row", gap: SPACING.xs },
+  event: { flexGrow: 1, flexShrink: 1 },
+});

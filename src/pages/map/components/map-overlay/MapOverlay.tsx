@@ -1,0 +1,80 @@
+import Search from "lucide-react-native/icons/search";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StartSessionButton } from "@/shared/components/start-session-button/StartSessionButton";
+import { Button } from "@/shared/ui/button/Button";
+import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
+import type { BaseMap } from "../../hooks/useBaseMap";
+import { BaseMapNotice } from "../base-map-notice/BaseMapNotice";
+import { LocationNotice } from "../location-notice/LocationNotice";
+import { MapCredit } from "../map-credit/MapCredit";
+
+type MapOverlayProps = {
+  baseMap: BaseMap;
+  /** The top edge of the open sheet, or null when none is open. */
+  sheetPosition: SharedValue<number> | null;
+  hasSelection: boolean;
+  onSearchArea: (() => void) | null;
+  /** The toolbar. */
+  children: ReactNode;
+};
+
+/** The controls over the map. They end where a sheet begins, so none covers the attribution. */
+export const MapOverlay = ({
+  baseMap,
+  sheetPosition,
+  hasSelection,
+  onSearchArea,
+  children,
+}: MapOverlayProps): ReactElement => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const uncoveredArea = useAnimatedStyle(() => ({
+    maxHeight: sheetPosition?.get() ?? windowHeight,
+  }));
+
+  return (
+    <View style={styles.layer}>
+      <Animated.View pointerEvents="box-none" style={[styles.area, uncoveredArea]}>
+        <View style={[styles.controls, { paddingTop: insets.top + SPACING.md }]}>
+          {children}
+          {!hasSelection && (
+            <>
+              {onSearchArea && (
+                <Button
+                  label={t("map.nearby.searchArea")}
+                  icon={Search}
+                  variant="secondary"
+                  size="compact"
+                  onPress={onSearchArea}
+                  style={styles.searchButton}
+                />
+              )}
+              <LocationNotice />
+              <BaseMapNotice baseMap={baseMap} />
+              <StartSessionButton />
+            </>
+          )}
+        </View>
+        <MapCredit attribution={baseMap.attribution} />
+      </Animated.View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  area: { flex: 1 },
+  controls: {
+    flex: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_GUTTER,
+    overflow: "hidden",
+    pointerEvents: "box-none",
+  },
+  searchButton: { alignSelf: "center" },
+});

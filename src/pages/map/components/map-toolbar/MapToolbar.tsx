@@ -1,0 +1,85 @@
+import Compass from "lucide-react-native/icons/compass";
+import List from "lucide-react-native/icons/list";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import LocateOff from "lucide-react-native/icons/locate-off";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { Coordinates } from "@/domain/records/spot";
+import { usePosition } from "@/lib/location/usePosition";
+import { Chip } from "@/shared/ui/chip/Chip";
+import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { SPACING } from "@/theme/layout.constant";
+import { useLocateUser } from "../../hooks/useLocateUser";
+
+const MIN_WIDTH_WITH_CHIP_ICONS = 360;
+
+type MapToolbarProps = {
+  isNearbyOpen: boolean;
+  hasNearbyFailed: boolean;
+  onShowList: () => void;
+  onToggleNearby: () => void;
+  onAddSpot: () => void;
+  onLocate: (position: Coordinates) => void;
+};
+
+export const MapToolbar = ({
+  isNearbyOpen,
+  hasNearbyFailed,
+  onShowList,
+  onToggleNearby,
+  onAddSpot,
+  onLocate,
+}: MapToolbarProps): ReactElement => {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { status } = usePosition();
+  const locateUser = useLocateUser();
+  const hasChipIcons = width / fontScale >= MIN_WIDTH_WITH_CHIP_ICONS;
+
+  const handleLocate = async (): Promise<void> => {
+    const position = await locateUser();
+    if (position !== null) {
+      onLocate(position);
+    }
+  };
+
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.chips}>
+        <Chip
+          label={t("spots.list.title")}
+          icon={hasChipIcons ? List : undefined}
+          onPress={onShowList}
+        />
+        <Chip
+          role="checkbox"
+          label={t(hasNearbyFailed ? "map.nearby.offline" : "map.nearby.toggle")}
+          icon={hasChipIcons ? Compass : undefined}
+          isSelected={isNearbyOpen}
+          isDisabled={status === "denied"}
+          onPress={onToggleNearby}
+        />
+      </View>
+      <IconButton icon={Plus} accessibilityLabel={t("spots.add")} isOutlined onPress={onAddSpot} />
+      <IconButton
+        icon={status === "denied" || status === "unavailable" ? LocateOff : LocateFixed}
+        accessibilityLabel={t("map.location.centre")}
+        isOutlined
+        onPress={handleLocate}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", gap: SPACING.sm, pointerEvents: "box-none" },
+  chips: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,38 @@
+import { minutesInHour } from "date-fns/constants";
+import sumBy from "lodash/sumBy";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { formatDuration, formatMinutes, formatNumber } from "@/lib/i18n/format-number";
+import { useToday } from "@/shared/hooks/useToday";
+import { StatRow } from "@/shared/ui/stat-row/StatRow";
+import type { SpotHistory } from "../../hooks/useSpotHistoryQuery";
+import { formatVisitDate } from "../../visits/format-visit";
+
+const MAX_UNROUNDED_MINUTES = 120;
+
+export const SpotStats = ({ visits }: Pick<SpotHistory, "visits">): ReactElement => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [lastVisit] = visits;
+  const totalMinutes = sumBy(visits, ({ session }) => session.durationMin);
+  const timeSpent =
+    totalMinutes < MAX_UNROUNDED_MINUTES
+      ? formatMinutes(totalMinutes)
+      : formatDuration(Math.round(totalMinutes / minutesInHour) * minutesInHour);
+
+  return (
+    <StatRow
+      stats={[
+        {
+          value: formatNumber(visits.length),
+          label: t("spots.stats.visits", { count: visits.length }),
+        },
+        {
+          value: lastVisit ? formatVisitDate(lastVisit.session, today) : t("spots.stats.none"),
+          label: t("spots.stats.lastVisit"),
+        },
+        { value: timeSpent, label: t("spots.stats.timeSpent") },
+      ]}
+    />
+  );
+};

@@ -1,0 +1,19 @@
+import { useState } from "react";
+import { calculateDistanceMetres } from "@/domain/geo/geodesy";
+import type { Coordinates } from "@/domain/records/spot";
+
+const MIN_MOVEMENT_METRES = 200;
+
+/** Follows `position` in steps of MIN_MOVEMENT_METRES, so GPS drift starts no search or camera move. */
+export const useSettledPosition = (position: Coordinates | null): Coordinates | null => {
+  const [settledPosition, setSettledPosition] = useState(position);
+
+  const hasMoved =
+    position !== null &&
+    (settledPosition === null ||
+      calculateDistanceMetres(settledPosition, position) >= MIN_MOVEMENT_METRES);
+  if (hasMoved) {
+    setSettledPosition(position);
+  }
+  return settledPosition;
+};

@@ -1,0 +1,50 @@
+import { useIsFocused } from "expo-router";
+import { type ReactElement, useEffect, useState } from "react";
+import type { MapViewport } from "@/lib/services/map-view.types";
+import { useSpotSummariesQuery } from "@/lib/spots/useSpotSummariesQuery";
+import { QueryContent } from "@/shared/components/query-content/QueryContent";
+import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
+import { useIsOnline } from "@/shared/hooks/useIsOnline";
+import { Screen } from "@/shared/ui/screen/Screen";
+import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
+import { SpotList } from "../components/spot-list/SpotList";
+import { SpotMap } from "../components/spot-map/SpotMap";
+
+export const MapScreen = ({ isNearbyRequested }: { isNearbyRequested: boolean }): ReactElement => {
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const spotsQuery = useSpotSummariesQuery();
+  const [isListRequested, setIsListRequested] = useState(false);
+  // Held here so that the map reopens where it was after the list has replaced it.
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+
+  const showMap = (): void => setIsListRequested(false);
+  useAndroidBack(showMap, isFocused && isOnline && isListRequested);
+
+  // A link to Nearby must show the map even if the list was left open.
+  useEffect(() => {
+    if (isNearbyRequested) {
+      setIsListRequested(false);
+    }
+  }, [isNearbyRequested]);
+
+  return (
+    <Screen>
+      <QueryContent query={spotsQuery} skeleton={<Skeleton flex={1} />}>
+        {(spots) =>
+          isListRequested || !isOnline ? (
+            <SpotList spots={spots} onShowMap={showMap} />
+          ) : (
+            <SpotMap
+              spots={spots}
+              isNearbyRequested={isNearbyRequested}
+              viewport={viewport}
+              onViewportChange={setViewport}
+              onShowList={() => setIsListRequested(true)}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+};

@@ -1,0 +1,108 @@
+import { router } from "expo-router";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Pencil from "lucide-react-native/icons/pencil";
+import Play from "lucide-react-native/icons/play";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { deleteSpot } from "@/lib/database/repositories/spot-repository";
+import { useLocalMutation } from "@/lib/queries/local-mutation";
+import { QueryContent } from "@/shared/components/query-content/QueryContent";
+import { useStartSession } from "@/shared/hooks/useStartSession";
+import { navigateBack } from "@/shared/navigation/navigate-back";
+import { Button } from "@/shared/ui/button/Button";
+import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { MenuSheet } from "@/shared/ui/menu-sheet/MenuSheet";
+import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
+import { Screen } from "@/shared/ui/screen/Screen";
+import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
+import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
+import { showToast } from "@/shared/ui/toast-host/toast-store";
+import { SpotSkeleton } from "../components/spot-skeleton/SpotSkeleton";
+import { SpotTimeline } from "../components/spot-timeline/SpotTimeline";
+import { type SpotHistory, useSpotHistoryQuery } from "../hooks/useSpotHistoryQuery";
+import { openInMaps } from "../links/open-in-maps";
+
+export const SpotDetailScreen = ({ spotId }: { spotId: string }): ReactElement => {
+  const { t } = useTranslation();
+  const historyQuery = useSpotHistoryQuery(spotId);
+  const startSession = useStartSession();
+  const requestConfirmation = useConfirmation();
+  const deleteMutation = useLocalMutation(deleteSpot);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const history = historyQuery.data;
+
+  const confirmDeletion = async ({ spot, visits }: SpotHistory): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t("spots.deletion.title", { name: spot.name }),
+      message: t("spots.deletion.message", { count: visits.length }),
+      confirmLabel: t("spots.deletion.action"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteMutation.mutate(spotId, {
+        onSuccess: () => {
+          navigateBack();
+          showToast({ message: t("spots.deletion.done") });
+        },
+      });
+    }
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("spots.detail.title")}>
+        {history && (
+          <IconButton
+            icon={Ellipsis}
+            accessibilityLabel={t("common.more")}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )}
+      </ScreenHeader>
+      {/* A spot that was just deleted must not show as "not found" while the screen closes. */}
+      {!deleteMutation.isSuccess && (
+        <QueryContent query={historyQuery} skeleton={<SpotSkeleton />}>
+          {(loadedHistory) => (
+            <>
+              <SpotTimeline {...loadedHistory} />
+              <ScreenFooter>
+                <Button
+                  label={t("spots.startSession")}
+                  icon={Play}
+                  isIconFilled
+                  onPress={() => startSession({ spotId })}
+                />
+              </ScreenFooter>
+            </>
+          )}
+        </QueryContent>
+      )}
+      {isMenuOpen && history && (
+        <MenuSheet
+          title={history.spot.name}
+          items={[
+            {
+              label: t("spots.detail.edit"),
+              icon: Pencil,
+              onPress: () => router.navigate(`/spots/${spotId}/edit`),
+            },
+            {
+              label: t("map.openInMaps"),
+              icon: ExternalLink,
+              onPress: () => openInMaps(history.spot),
+            },
+            {
+              label: t("spots.deletion.action"),
+              icon: Trash2,
+              isDestructive: true,
+              onPress: () => confirmDeletion(history),
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+};
