@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, eraseAccountData, openAccount } from "@/lib/account/account";
-import { signOut as revokeToken } from "@/lib/api/generated/sdk.gen";
+import { deleteAccount, signOut as revokeToken } from "@/lib/api/generated/sdk.gen";
 import type { SignInResult, User } from "@/lib/api/generated/types.gen";
 import { PREMIUM_UNTIL } from "@/lib/billing/entitlement";
 import type { Database } from "@/lib/database/local-store";
@@ -24,8 +24,8 @@ export type AuthState = {
   replaceCredentials: (result: SignInResult) => Promise<void>;
   /** Keeps the account's data on the device. */
   signOut: () => Promise<void>;
-  /** Signs out of an account that the server has deleted, and erases its data from the device. */
-  eraseAccount: () => Promise<void>;
+  /** Deletes the account on the server, signs out, and erases its data from the device. */
+  deleteAccount: () => Promise<void>;
 };
 
 const storeUser = async (db: Database, user: User): Promise<void> => {
@@ -45,18 +45,22 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
       return account;
     };
 
-    const closeAccount = async (signOutNotice: SignOutNotice | null): Promise<void> => {
-      const account = getOpenAccount();
+    const closeAccount = async (
+      account: Account,
+      signOutNotice: SignOutNotice | null,
+    ): Promise<void> => {
       setState({ account: null, signOutNotice });
       await services.credentialStore.deleteCredentials();
       await account.close();
+      await services.notifications.replaceSchedule([]);
     };
 
-    const openAccountOf = (credentials: Credentials): Promise<Account> =>
+    const openUserAccount = (credentials: Credentials): Promise<Account> =>
       openAccount(services, credentials, () => {
         // Concurrent requests each report the 401; only the first finds the account open.
-        if (getState().account?.user.id === credentials.user.id) {
-          void closeAccount({ reason: "tokenRejected", email: credentials.user.email });
+        const { account } = getState();
+        if (account?.user.id === credentials.user.id) {
+          void closeAccount(account, { reason: "tokenRejected", email: credentials.user.email });
         }
       });
 
@@ -68,7 +72,7 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
       restoreAccount: async () => {
         try {
           const credentials = await loadCredentials(services.credentialStore);
-          const account = credentials && (await openAccountOf(credentials));
+          const account = credentials && (await openUserAccount(credentials));
           setState({ restoreStatus: "done", account });
         } catch (error) {
           console.warn("restoring the account failed", error);
@@ -78,7 +82,7 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
 
       signIn: async (result) => {
         const credentials = getCredentials(result);
-        const account = await openAccountOf(credentials);
+        const account = await openUserAccount(credentials);
         try {
           await account.store.write((db) => storeUser(db, result.user), "background");
           await saveCredentials(services.credentialStore, credentials);
@@ -98,17 +102,19 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
       },
 
       signOut: async () => {
+        const account = getOpenAccount();
         // Signing out works offline, so it does not wait for the server.
-        revokeToken({ client: getOpenAccount().api }).catch((error: unknown) => {
+        revokeToken({ client: account.api }).catch((error: unknown) => {
           console.warn("revoking the token failed", error);
         });
-        await closeAccount(null);
+        await closeAccount(account, null);
       },
 
-      eraseAccount: async () => {
-        const userId = getOpenAccount().user.id;
-        await closeAccount({ reason: "accountDeleted" });
-        await eraseAccountData(services, userId);
+      deleteAccount: async () => {
+        const account = getOpenAccount();
+        await deleteAccount({ client: account.api });
+        await closeAccount(account, { reason: "accountDeleted" });
+        await eraseAccountData(services, account.user.id);
       },
     };
   });

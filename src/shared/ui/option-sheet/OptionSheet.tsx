@@ -10,7 +10,7 @@ export type SheetOption<Value> = Pick<ListRowProps, "label" | "description" | "i
   value: Value;
 };
 
-type OptionSheetProps<Value> = {
+export type OptionSheetProps<Value> = {
   title: string;
   options: SheetOption<Value>[];
   selectedValue: Value;

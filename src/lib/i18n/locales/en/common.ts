@@ -53,6 +53,7 @@ export const common = {
     tooLong: "Use {{maxLength}} characters or fewer",
     readFailed: "Pochade could not read its storage on this phone. Nothing has been deleted.",
     writeFailed: "That was not saved. Your phone may be full: free some space and try again.",
+    linkFailed: "No app on this phone could open that link.",
     crashed: "This screen stopped unexpectedly. Your sessions and photos are safe.",
   },
   notFound: {

@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { ExportScreen } from "@/pages/profile/screens/ExportScreen";
+
+export default function ExportRoute(): ReactElement {
+  return <ExportScreen />;
+}
