@@ -1,14 +1,25 @@
 import { serializeHex } from "culori/fn";
+import mean from "lodash/mean";
+import range from "lodash/range";
+import unzip from "lodash/unzip";
 import { getSquareAround, type Point, type Size } from "@/domain/photos/image-geometry";
 
 const BYTES_PER_PIXEL = 4;
+const RGB_CHANNEL_COUNT = 3;
 const MAX_CHANNEL_VALUE = 255;
 
 /** `data` holds RGBA pixels, row by row. */
 export type Bitmap = Size & { data: Uint8Array };
 
-/** Takes red, green and blue, each 0 to 255. */
-export const convertRgbToHex = ([red = 0, green = 0, blue = 0]: Iterable<number>): string =>
+/** Red, green and blue, each 0 to 255. */
+type Rgb = number[];
+
+const getPixel = ({ data }: Bitmap, pixelIndex: number): Rgb => {
+  const offset = pixelIndex * BYTES_PER_PIXEL;
+  return [...data.subarray(offset, offset + RGB_CHANNEL_COUNT)];
+};
+
+const convertRgbToHex = ([red = 0, green = 0, blue = 0]: Rgb): string =>
   serializeHex({
     mode: "rgb",
     r: red / MAX_CHANNEL_VALUE,
@@ -19,6 +30,10 @@ export const convertRgbToHex = ([red = 0, green = 0, blue = 0]: Iterable<number>
 /** `point` is normalised: both coordinates are 0 to 1. */
 export const getPixelColor = (bitmap: Bitmap, point: Point): string => {
   const { x, y } = getSquareAround(point, 1, bitmap);
-  const offset = (y * bitmap.width + x) * BYTES_PER_PIXEL;
-  return convertRgbToHex(bitmap.data.subarray(offset, offset + BYTES_PER_PIXEL));
+  return convertRgbToHex(getPixel(bitmap, y * bitmap.width + x));
 };
+
+export const getMeanColor = (pixels: Rgb[]): string => convertRgbToHex(unzip(pixels).map(mean));
+
+export const samplePixels = (bitmap: Bitmap, stride: number): Rgb[] =>
+  range(0, bitmap.width * bitmap.height, stride).map((pixelIndex) => getPixel(bitmap, pixelIndex));

@@ -1,5 +1,8 @@
 import { convertRgbToOklab, type Oklab, parseHex } from "culori/fn";
 
+/** Plain Oklab distance understates hue and chroma against lightness. */
+const CHROMA_WEIGHT = 2;
+
 export const convertHexToOklab = (hex: string): Oklab => {
   const rgb = parseHex(hex);
   if (rgb === undefined) {
@@ -10,4 +13,8 @@ export const convertHexToOklab = (hex: string): Oklab => {
 
 /** The perceived difference: 0 for equal colours, 1 between black and white. */
 export const getColorDistance = (first: Oklab, second: Oklab): number =>
-  Math.hypot(first.l - second.l, first.a - second.a, first.b - second.b);
+  Math.hypot(
+    first.l - second.l,
+    CHROMA_WEIGHT * (first.a - second.a),
+    CHROMA_WEIGHT * (first.b - second.b),
+  );

@@ -1,27 +1,33 @@
-import { MMCQ } from "@vibrant/quantizer-mmcq";
+import quantize from "@lokesh.dhakar/quantize";
 import type { Oklab } from "culori/fn";
+import groupBy from "lodash/groupBy";
 import maxBy from "lodash/maxBy";
 import { MAX_SWATCH_COUNT } from "@/domain/records/session";
-import { type Bitmap, convertRgbToHex } from "./bitmap";
+import { type Bitmap, getMeanColor, samplePixels } from "./bitmap";
 import { convertHexToOklab, getColorDistance } from "./color-distance";
 
+const PIXEL_STRIDE = 3;
 const CLUSTER_COUNT = 48;
 const MIN_AREA_FRACTION = 0.004;
-const MIN_SWATCH_DISTANCE = 0.08;
+const MIN_SWATCH_DISTANCE = 0.12;
 /** Beyond this distance two colours are simply different, and more adds nothing to the score. */
-const MAX_SCORED_DISTANCE = 0.25;
+const MAX_SCORED_DISTANCE = 0.3;
 /** Gives greys a score, so that a pencil drawing has a palette too. */
 const BASE_CHROMA = 0.04;
 
 type Cluster = { hex: string; oklab: Oklab; areaFraction: number };
 
-const findClusters = ({ data, width, height }: Bitmap): Cluster[] =>
-  MMCQ(new Uint8ClampedArray(data), { colorCount: CLUSTER_COUNT })
-    .map(({ rgb, population }) => {
-      const hex = convertRgbToHex(rgb);
-      return { hex, oklab: convertHexToOklab(hex), areaFraction: population / (width * height) };
+const findClusters = (bitmap: Bitmap): Cluster[] => {
+  const pixels = samplePixels(bitmap, PIXEL_STRIDE);
+  const colorMap = quantize(pixels, CLUSTER_COUNT);
+  return Object.values(groupBy(pixels, (pixel) => colorMap.map(pixel).join()))
+    .map((members) => {
+      // The quantiser's own colours have five bits a channel, which tints white paper.
+      const hex = getMeanColor(members);
+      return { hex, oklab: convertHexToOklab(hex), areaFraction: members.length / pixels.length };
     })
     .filter(({ areaFraction }) => areaFraction >= MIN_AREA_FRACTION);
+};
 
 /** Area counts by its cube root, so a small red boat beats a third shade of the sea. */
 const selectNextColor = (clusters: Cluster[], palette: string[]): string | undefined => {
