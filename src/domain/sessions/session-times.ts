@@ -2,8 +2,10 @@ import { secondsInMinute } from "date-fns/constants";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { startOfMinute } from "date-fns/startOfMinute";
 import { subMinutes } from "date-fns/subMinutes";
+import max from "lodash/max";
 import type { Session } from "@/domain/records/session";
 import { MAX_SESSION_MINUTES, MIN_SESSION_MINUTES } from "@/domain/records/session";
+import type { Timestamp } from "@/domain/records/synced-record";
 import { getUtcOffsetMinutes } from "@/domain/time/local-date";
 
 export type SessionTimes = Pick<
@@ -53,4 +55,15 @@ export const buildPastTimes = (end: Date): SessionTimes => {
     pausedSeconds: 0,
     utcOffsetMinutes: getUtcOffsetMinutes(start),
   };
+};
+
+/** Ends the session at its latest photo; null when no photo has a capture time in the past. */
+export const buildTimesFromPhotos = (
+  capturedAts: (Timestamp | null)[],
+  now: Date,
+): SessionTimes | null => {
+  const latestCapturedAt = max(
+    capturedAts.filter((capturedAt) => capturedAt !== null && capturedAt <= now.toISOString()),
+  );
+  return latestCapturedAt ? buildPastTimes(new Date(latestCapturedAt)) : null;
 };

@@ -1,6 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { HomeScreen } from "@/pages/home/screens/HomeScreen";
 
 export default function HomeRoute(): ReactElement {
-  return <HomeScreen />;
+  const { savedSessionId } = useLocalSearchParams<{ savedSessionId?: string }>();
+
+  return <HomeScreen savedSessionId={savedSessionId} />;
 }

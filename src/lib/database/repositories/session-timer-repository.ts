@@ -5,7 +5,7 @@ import type { Database } from "@/lib/database/local-store";
 import type { DeviceValue } from "./device-value-repository";
 import { readDeviceValue, writeDeviceValue } from "./device-value-repository";
 import { findDraft, insertDraft, readDraftDefaults, updateDraft } from "./session-draft-repository";
-import { listSpots } from "./spot-repository";
+import { findSpot } from "./spot-repository";
 
 export type StartOptions = { spotId?: string; challengeId?: string };
 
@@ -78,7 +78,7 @@ export const stopTimer = async (db: Database): Promise<void> => {
   if (draft === null) {
     return;
   }
-  const spot = (await listSpots(db)).find(({ id }) => id === draft.spotId);
+  const spot = draft.spotId === null ? null : await findSpot(db, draft.spotId);
   const setting = spot ? getSpotSetting(spot.type) : draft.setting;
   await updateDraft(db, draft.id, { ...endTimer(draft, new Date()), setting });
 };

@@ -1,22 +1,102 @@
+import { router } from "expo-router";
+import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RefreshControl, StyleSheet } from "react-native";
+import { getWeekStart } from "@/domain/time/local-date";
 import { formatDate } from "@/lib/i18n/format-date";
+import { usePracticeHistoryQuery } from "@/lib/progress/usePracticeHistoryQuery";
+import { combineQueries } from "@/lib/queries/combine-queries";
 import { useProfile } from "@/lib/settings/user-settings";
+import { GoalSummary } from "@/shared/components/goal-summary/GoalSummary";
+import { NoSessionsState } from "@/shared/components/no-sessions-state/NoSessionsState";
+import { QueryContent } from "@/shared/components/query-content/QueryContent";
+import { SaveSummarySheet } from "@/shared/components/save-summary-sheet/SaveSummarySheet";
+import {
+  START_BUTTON_CLEARANCE,
+  StartSessionButton,
+} from "@/shared/components/start-session-button/StartSessionButton";
+import { SuggestedChallenge } from "@/shared/components/suggested-challenge/SuggestedChallenge";
 import { useToday } from "@/shared/hooks/useToday";
+import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Screen } from "@/shared/ui/screen/Screen";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { TabHeader } from "@/shared/ui/tab-header/TabHeader";
+import { useAppTheme } from "@/theme/hooks/useAppTheme";
+import { BackupNotice } from "../components/backup-notice/BackupNotice";
+import { HomeSkeleton } from "../components/home-skeleton/HomeSkeleton";
+import { RecentSessions } from "../components/recent-sessions/RecentSessions";
+import { StreakCard } from "../components/streak-card/StreakCard";
+import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { useRecentSessionsQuery } from "../hooks/useRecentSessionsQuery";
 
-export const HomeScreen = (): ReactElement => {
+type HomeScreenProps = {
+  /** The session whose save summary is open. */
+  savedSessionId: string | undefined;
+};
+
+export const HomeScreen = ({ savedSessionId }: HomeScreenProps): ReactElement => {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const { displayName } = useProfile();
   const today = useToday();
+  const refreshProps = usePullToRefresh();
+  const homeQuery = combineQueries(
+    usePracticeHistoryQuery(),
+    useRecentSessionsQuery(getWeekStart(today)),
+    (history, recent) => ({ history, ...recent }),
+  );
 
   return (
     <Screen>
       <TabHeader
         overline={formatDate(today, "weekdayDayMonth")}
         title={t("home.greeting", { name: displayName })}
-      />
+      >
+        <IconButton
+          icon={ChartNoAxesColumn}
+          accessibilityLabel={t("home.insights")}
+          isOutlined
+          onPress={() => router.navigate("/insights")}
+        />
+      </TabHeader>
+      <ScreenScroll
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            {...refreshProps}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      >
+        <BackupNotice />
+        <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
+          {({ history, weekDays, latestPreviews }) => (
+            <>
+              <StreakCard history={history} weekDays={weekDays} today={today} />
+              {latestPreviews.length === 0 && <NoSessionsState />}
+              <GoalSummary />
+              {latestPreviews.length > 0 && (
+                <RecentSessions previews={latestPreviews} today={today} />
+              )}
+              <SuggestedChallenge />
+            </>
+          )}
+        </QueryContent>
+      </ScreenScroll>
+      <StartSessionButton />
+      {savedSessionId !== undefined && (
+        <SaveSummarySheet
+          sessionId={savedSessionId}
+          onClose={() => router.setParams({ savedSessionId: undefined })}
+        />
+      )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 0, paddingBottom: START_BUTTON_CLEARANCE },
+});

@@ -1,11 +1,10 @@
-import { isSameYear } from "date-fns/isSameYear";
-import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getSessionDate } from "@/domain/time/local-date";
 import { formatDate } from "@/lib/i18n/format-date";
+import { isInCurrentYear } from "@/lib/i18n/format-session-date";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { useToday } from "@/shared/hooks/useToday";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
@@ -26,10 +25,7 @@ export const SessionDetailScreen = ({ sessionId }: { sessionId: string }): React
       <ScreenHeader
         title={
           date &&
-          formatDate(
-            date,
-            isSameYear(parseISO(date), parseISO(today)) ? "weekdayDayMonth" : "dayMonthYear",
-          )
+          formatDate(date, isInCurrentYear(date, today) ? "weekdayDayMonth" : "dayMonthYear")
         }
       >
         {previewQuery.data && (

@@ -8,9 +8,11 @@ import { getSessionDate } from "@/domain/time/local-date";
 import { formatDate } from "@/lib/i18n/format-date";
 import { formatMinutes } from "@/lib/i18n/format-number";
 import { formatSessionTitle } from "@/lib/i18n/format-session";
+import { formatShortDate } from "@/lib/i18n/format-session-date";
 import { PaletteStrip } from "@/shared/components/palette-strip/PaletteStrip";
 import { SessionCover } from "@/shared/components/session-cover/SessionCover";
 import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
+import { useToday } from "@/shared/hooks/useToday";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { SPACING } from "@/theme/layout.constant";
@@ -18,14 +20,22 @@ import { SPACING } from "@/theme/layout.constant";
 const COVER_SIZE = 72;
 const STATUS_LINE_HEIGHT = 20;
 
-export const SessionRow = ({ preview }: { preview: SessionPreview }): ReactElement => {
+type SessionRowProps = {
+  preview: SessionPreview;
+  /** A spot's timeline has no month headers, so its rows name the month instead of the spot. */
+  isInTimeline?: boolean;
+};
+
+export const SessionRow = ({ preview, isInTimeline = false }: SessionRowProps): ReactElement => {
   const { t } = useTranslation();
+  const today = useToday();
   const { session, photos, spotName } = preview;
+  const date = getSessionDate(session);
   const hasFailedUpload = photos.some(({ uploadState }) => uploadState === "failed");
   const details = [
     t(`common.media.${session.medium}`),
     formatMinutes(session.durationMin),
-    spotName ?? t("common.noSpot"),
+    ...(isInTimeline ? [] : [spotName ?? t("common.noSpot")]),
   ];
 
   return (
@@ -42,7 +52,7 @@ export const SessionRow = ({ preview }: { preview: SessionPreview }): ReactEleme
               {formatSessionTitle(session)}
             </Text>
             <Text variant="metadata" color="textSecondary">
-              {formatDate(getSessionDate(session), "weekdayDay")}
+              {isInTimeline ? formatShortDate(date, today) : formatDate(date, "weekdayDay")}
             </Text>
           </View>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>

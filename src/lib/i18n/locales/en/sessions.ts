@@ -52,7 +52,6 @@ export const sessions = {
     titlePlaceholder: "Title (optional)",
     medium: "Medium",
     whereAndWhen: "Where and when",
-    spotLabel: "Spot",
     notes: "Notes",
     notesPlaceholder: "What worked? What will you try next time?",
     save: "Save session",
@@ -113,8 +112,7 @@ export const sessions = {
     visitNumber_ordinal_few: "{{count}}rd",
     visitNumber_ordinal_other: "{{count}}th",
     visit: "visit here",
-    palette_one: "Palette of 1 colour",
-    palette_other: "Palette of {{count}} colours",
+    palette: "Palette: {{colorNames}}",
     openTheme: "Sessions with the theme {{theme}}",
   },
 } as const;

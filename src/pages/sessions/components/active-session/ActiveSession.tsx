@@ -2,8 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SessionDraft } from "@/domain/records/session";
+import { updateDraft } from "@/lib/database/repositories/session-draft-repository";
+import { chooseTimerSpot } from "@/lib/database/repositories/session-timer-repository";
 import { formatTime } from "@/lib/i18n/format-date";
+import { useLocalMutation } from "@/lib/queries/local-mutation";
+import { AttachedChallenge } from "@/shared/components/attached-challenge/AttachedChallenge";
 import { ElapsedTime } from "@/shared/components/elapsed-time/ElapsedTime";
+import { PhotoGrid } from "@/shared/components/photo-grid/PhotoGrid";
+import { SessionSpot } from "@/shared/components/session-spot/SessionSpot";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { Text } from "@/shared/ui/text/Text";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
@@ -13,6 +19,13 @@ import { TimerControls } from "../timer-controls/TimerControls";
 export const ActiveSession = ({ draft }: { draft: SessionDraft }): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const spotMutation = useLocalMutation((db, spotId: string | null) =>
+    chooseTimerSpot(db, draft.id, spotId),
+  );
+  const challengeMutation = useLocalMutation((db, challengeId: string | null) =>
+    updateDraft(db, draft.id, { challengeId }),
+  );
+  const { lat, lng } = draft;
   const isRunning = draft.pausedAt === null;
 
   return (
@@ -34,7 +47,14 @@ export const ActiveSession = ({ draft }: { draft: SessionDraft }): ReactElement 
             variant="timer"
             color={isRunning ? "textPrimary" : "textSecondary"}
           />
+          <SessionSpot
+            spotId={draft.spotId}
+            coordinates={lat === null || lng === null ? null : { lat, lng }}
+            onChange={spotMutation.mutate}
+          />
         </View>
+        <AttachedChallenge challengeId={draft.challengeId} onChange={challengeMutation.mutate} />
+        <PhotoGrid sessionId={draft.id} startedAt={draft.startedAt} variant="timer" />
       </ScreenScroll>
       <TimerControls draft={draft} />
     </>

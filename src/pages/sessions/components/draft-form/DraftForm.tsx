@@ -11,6 +11,7 @@ import { playHaptic } from "@/lib/haptics/play-haptic";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { useSessionForm } from "../../form/useSessionForm";
+import { useDateFromPhotos } from "../../hooks/useDateFromPhotos";
 import { useDraftAutosave } from "../../hooks/useDraftAutosave";
 import { SessionForm } from "../session-form/SessionForm";
 
@@ -19,6 +20,7 @@ export const DraftForm = ({ draft }: { draft: EndedDraft }): ReactElement => {
   const form = useSessionForm(draft);
   const saveMutation = useLocalMutation(saveDraftAsSession);
   const reopenMutation = useLocalMutation((db) => updateDraft(db, draft.id, reopenTimer(draft)));
+  const applyPhotoDates = useDateFromPhotos(form);
   useDraftAutosave(draft, form);
 
   const showSummary = (): void => {
@@ -28,7 +30,9 @@ export const DraftForm = ({ draft }: { draft: EndedDraft }): ReactElement => {
 
   return (
     <SessionForm
+      sessionId={draft.id}
       form={form}
+      onPhotosAdded={draft.origin === "past" ? applyPhotoDates : undefined}
       isSaving={saveMutation.isPending}
       onSave={(fields) => saveMutation.mutate({ ...draft, ...fields }, { onSuccess: showSummary })}
     >

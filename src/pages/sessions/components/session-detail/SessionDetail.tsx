@@ -1,33 +1,44 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { selectCoverPhoto } from "@/domain/photos/cover-photo";
+import { StyleSheet, View } from "react-native";
 import type { SessionPreview } from "@/domain/sessions/session-preview";
-import { formatSessionTitle } from "@/lib/i18n/format-session";
+import { formatColorName } from "@/lib/i18n/format-color";
+import { PaletteStrip } from "@/shared/components/palette-strip/PaletteStrip";
+import { PhotoGallery } from "@/shared/components/photo-gallery/PhotoGallery";
 import { SessionCover } from "@/shared/components/session-cover/SessionCover";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { Text } from "@/shared/ui/text/Text";
+import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
+import { SessionHeading } from "../session-heading/SessionHeading";
+import { SessionStats } from "../session-stats/SessionStats";
+import { SessionTags } from "../session-tags/SessionTags";
 
 export const SessionDetail = ({ preview }: { preview: SessionPreview }): ReactElement => {
   const { t } = useTranslation();
   const { session } = preview;
+  const colorNames = session.palette.map(formatColorName).join(", ");
 
   return (
-    <ScreenScroll>
-      <SessionCover
-        session={session}
-        coverPhoto={selectCoverPhoto(preview.photos)}
-        style={styles.cover}
+    <ScreenScroll contentContainerStyle={styles.content}>
+      <PhotoGallery
+        sessionId={session.id}
+        emptyState={<SessionCover session={session} coverPhoto={null} style={styles.cover} />}
       />
-      <Text role="heading" variant="name">
-        {formatSessionTitle(session)}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {preview.spotName ?? t("common.noSpot")}
-      </Text>
+      <SessionHeading preview={preview} />
+      <SessionStats preview={preview} />
+      {session.palette.length > 0 && (
+        <View accessible role="img" aria-label={t("sessions.detail.palette", { colorNames })}>
+          <PaletteStrip palette={session.palette} style={styles.palette} />
+        </View>
+      )}
+      <SessionTags session={session} />
       {session.notes !== "" && <Text selectable>{session.notes}</Text>}
     </ScreenScroll>
   );
 };
 
-const styles = StyleSheet.create({ cover: { height: 180 } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  cover: { height: 160, marginHorizontal: SCREEN_GUTTER },
+  palette: { height: 36 },
+});

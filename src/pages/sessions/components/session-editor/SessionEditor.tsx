@@ -44,6 +44,7 @@ export const SessionEditor = ({ session }: { session: Session }): ReactElement =
         <DeleteSessionButton sessionId={session.id} onDeleted={closeAfterDelete} />
       </ScreenHeader>
       <SessionForm
+        sessionId={session.id}
         form={form}
         isSaving={saveMutation.isPending}
         onSave={(fields) => saveMutation.mutate(fields, { onSuccess: closeAfterSave })}

@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useState } from "react";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { findTimesError } from "@/domain/sessions/session-times";
+import type { PhotosAddedHandler } from "@/shared/components/add-photo-button/hooks/useAddPhotos";
+import { AttachedChallenge } from "@/shared/components/attached-challenge/AttachedChallenge";
+import { PaletteField } from "@/shared/components/palette-field/PaletteField";
+import { PhotoGrid } from "@/shared/components/photo-grid/PhotoGrid";
 import { Button } from "@/shared/ui/button/Button";
 import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
@@ -16,21 +21,28 @@ import { ThemesField } from "../themes-field/ThemesField";
 import { TimesSheet } from "../times-sheet/TimesSheet";
 
 type SessionFormProps = {
+  sessionId: string;
   form: SessionFormApi;
   isSaving: boolean;
   onSave: (fields: EditableFields) => void;
+  onPhotosAdded?: PhotosAddedHandler;
   /** Follows the last field. */
   children?: ReactNode;
 };
 
 export const SessionForm = ({
+  sessionId,
   form,
   isSaving,
   onSave,
+  onPhotosAdded,
   children,
 }: SessionFormProps): ReactElement => {
   const { t } = useTranslation();
   const { control } = form;
+  const { startedAt } = useWatch({ control, name: "times" });
+  const { field: paletteField } = useController({ control, name: "palette" });
+  const { field: challengeField } = useController({ control, name: "challengeId" });
   const [isTimesSheetOpen, setIsTimesSheetOpen] = useState(
     () => findTimesError(form.getValues("times"), new Date()) !== null,
   );
@@ -43,6 +55,12 @@ export const SessionForm = ({
   return (
     <>
       <ScreenScroll>
+        <PhotoGrid
+          sessionId={sessionId}
+          startedAt={startedAt}
+          variant="form"
+          onPhotosAdded={onPhotosAdded}
+        />
         <FormTextField
           control={control}
           name="title"
@@ -52,6 +70,11 @@ export const SessionForm = ({
           enterKeyHint="done"
         />
         <MediumField control={control} />
+        <PaletteField
+          sessionId={sessionId}
+          palette={paletteField.value}
+          onChange={paletteField.onChange}
+        />
         <ThemesField control={control} />
         <SpotAndTimeFields control={control} onEditTimes={() => setIsTimesSheetOpen(true)} />
         <Section title={t("sessions.form.notes")}>
@@ -64,6 +87,7 @@ export const SessionForm = ({
             multiline
           />
         </Section>
+        <AttachedChallenge challengeId={challengeField.value} onChange={challengeField.onChange} />
         {children}
       </ScreenScroll>
       <ScreenFooter>

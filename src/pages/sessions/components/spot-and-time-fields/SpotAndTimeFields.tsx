@@ -1,7 +1,9 @@
 import Clock from "lucide-react-native/icons/clock";
 import House from "lucide-react-native/icons/house";
+import MapPin from "lucide-react-native/icons/map-pin";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SESSION_SETTINGS } from "@/domain/records/session";
@@ -9,6 +11,8 @@ import { calculateDurationMin } from "@/domain/sessions/session-times";
 import { getSessionDate } from "@/domain/time/local-date";
 import { formatDate } from "@/lib/i18n/format-date";
 import { formatMinutes } from "@/lib/i18n/format-number";
+import { useSpotQuery } from "@/lib/spots/useSpotQuery";
+import { SpotPickerSheet } from "@/shared/components/spot-picker-sheet/SpotPickerSheet";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { ChipGroup } from "@/shared/ui/chip-group/ChipGroup";
 import { FieldError } from "@/shared/ui/field-error/FieldError";
@@ -29,6 +33,9 @@ export const SpotAndTimeFields = ({
   const { t } = useTranslation();
   const { field: settingField } = useController({ control, name: "setting" });
   const { field: timesField, fieldState: timesState } = useController({ control, name: "times" });
+  const { field: spotField } = useController({ control, name: "spotId" });
+  const { data: spot } = useSpotQuery(spotField.value);
+  const [isSpotPickerOpen, setIsSpotPickerOpen] = useState(false);
   const times = timesField.value;
 
   return (
@@ -47,6 +54,11 @@ export const SpotAndTimeFields = ({
       </ChipGroup>
       <ListGroup>
         <LinkRow
+          icon={MapPin}
+          label={spot?.name ?? t("common.noSpot")}
+          onPress={() => setIsSpotPickerOpen(true)}
+        />
+        <LinkRow
           icon={Clock}
           label={`${formatDate(getSessionDate(times), "dayMonth")}, ${formatTimeRange(times)}`}
           value={timesState.invalid ? undefined : formatMinutes(calculateDurationMin(times))}
@@ -55,6 +67,13 @@ export const SpotAndTimeFields = ({
         />
       </ListGroup>
       <FieldError message={timesState.error?.message} />
+      {isSpotPickerOpen && (
+        <SpotPickerSheet
+          selectedSpotId={spotField.value}
+          onSelect={spotField.onChange}
+          onClose={() => setIsSpotPickerOpen(false)}
+        />
+      )}
     </Section>
   );
 };
