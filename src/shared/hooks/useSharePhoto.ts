@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
-import { buildPhotoFileName } from "@/domain/photos/photo-file-name";
 import type { LocalPhoto } from "@/domain/records/photo";
+import { buildFileName } from "@/domain/sharing/file-name";
 import { useAccount } from "@/lib/account/AccountContext";
 import { findSession } from "@/lib/database/repositories/session-repository";
 import { getPhotoErrorMessage } from "@/lib/photos/photo-error-message";
@@ -19,7 +19,7 @@ export const useSharePhoto = (): PhotoSharing => {
     mutationFn: async (photo: LocalPhoto) => {
       const session = await store.read((db) => findSession(db, photo.sessionId));
       await sharing.shareFile(await loadPhotoFile(photo, "full"), {
-        fileName: buildPhotoFileName(photo.artworkTitle ?? session?.title ?? ""),
+        fileName: buildFileName(photo.artworkTitle ?? session?.title ?? "", "jpg"),
         mimeType: "image/jpeg",
       });
     },

@@ -4,7 +4,7 @@ import kebabCase from "lodash/kebabCase";
 const MAX_STEM_LENGTH = 60;
 const DEFAULT_STEM = "pochade";
 
-export const buildPhotoFileName = (title: string): string => {
+export const buildFileName = (title: string, extension: "jpg" | "pdf"): string => {
   const stem = [...kebabCase(title)].slice(0, MAX_STEM_LENGTH).join("");
-  return `${stem || DEFAULT_STEM}.jpg`;
+  return `${stem || DEFAULT_STEM}.${extension}`;
 };

@@ -1,4 +1,4 @@
-import { buildPhotoFileName } from "./photo-file-name";
+import { buildFileName } from "./file-name";
 
 it.each([
   ["Low tide", "low-tide.jpg"],
@@ -7,9 +7,9 @@ it.each([
   ["???", "pochade.jpg"],
   ["", "pochade.jpg"],
 ])("names the file of %j %s", (title, expectedFileName) => {
-  expect(buildPhotoFileName(title)).toBe(expectedFileName);
+  expect(buildFileName(title, "jpg")).toBe(expectedFileName);
 });
 
 it("keeps the name of the longest title within 255 bytes", () => {
-  expect(Buffer.byteLength(buildPhotoFileName("𠮷".repeat(80)))).toBeLessThanOrEqual(255);
+  expect(Buffer.byteLength(buildFileName("𠮷".repeat(80), "pdf"))).toBeLessThanOrEqual(255);
 });
