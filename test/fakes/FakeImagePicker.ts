@@ -3,7 +3,7 @@ import type { ImagePickerService, PickedImage } from "@/lib/services/image.types
 import type { InMemoryFiles } from "./InMemoryFiles";
 
 /** `bytes` defaults to a small JPEG, so `{}` is one ordinary photo. */
-type ImageFixture = { bytes?: Uint8Array<ArrayBuffer>; capturedAt?: PickedImage["capturedAt"] };
+type ImageFixture = Partial<Omit<PickedImage, "uri"> & { bytes: Uint8Array<ArrayBuffer> }>;
 
 /** Returns each result once; with none set, it behaves as if the user cancelled. */
 export class FakeImagePicker implements ImagePickerService {
@@ -35,8 +35,9 @@ export class FakeImagePicker implements ImagePickerService {
   }
 
   private writeImages(images: ImageFixture[]): PickedImage[] {
-    return images.map(({ bytes = buildJpeg(), capturedAt = null }) => ({
+    return images.map(({ bytes = buildJpeg(), fileName = null, capturedAt = null }) => ({
       uri: this.files.writeTemporaryFile(bytes),
+      fileName,
       capturedAt,
     }));
   }

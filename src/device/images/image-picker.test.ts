@@ -26,10 +26,10 @@ describe("imagePicker", () => {
 
   it("returns the capture time and no other EXIF tag", async () => {
     const exif = { DateTimeOriginal: "2027:03:01 10:00:00", GPSLatitude: 38.7 };
-    nativePicker.launchCameraAsync.mockResolvedValue(buildResult({ exif }));
+    nativePicker.launchCameraAsync.mockResolvedValue(buildResult({ fileName: "IMG_1.jpg", exif }));
 
     expect(await imagePicker.takePhoto()).toEqual([
-      { uri: "file:///photo.jpg", capturedAt: "2027-03-01T10:00:00.000Z" },
+      { uri: "file:///photo.jpg", fileName: "IMG_1.jpg", capturedAt: "2027-03-01T10:00:00.000Z" },
     ]);
   });
 
@@ -43,7 +43,7 @@ describe("imagePicker", () => {
     nativePicker.getPendingResultAsync.mockResolvedValue(buildResult({}));
 
     expect(await imagePicker.takePendingResult()).toEqual([
-      { uri: "file:///photo.jpg", capturedAt: null },
+      { uri: "file:///photo.jpg", fileName: null, capturedAt: null },
     ]);
   });
 

@@ -6,7 +6,11 @@ import { parseCaptureTime } from "./capture-time";
 const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"], quality: 1, exif: true };
 
 const toPickedImages = ({ assets }: ImagePicker.ImagePickerResult): PickedImage[] =>
-  (assets ?? []).map(({ uri, exif }) => ({ uri, capturedAt: parseCaptureTime(exif ?? {}) }));
+  (assets ?? []).map(({ uri, fileName, exif }) => ({
+    uri,
+    fileName: fileName ?? null,
+    capturedAt: parseCaptureTime(exif ?? {}),
+  }));
 
 export const imagePicker: ImagePickerService = {
   takePhoto: async () => toPickedImages(await ImagePicker.launchCameraAsync(OPTIONS)),

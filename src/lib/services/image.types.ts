@@ -3,6 +3,8 @@ import type { Timestamp } from "@/domain/records/synced-record";
 export type PickedImage = {
   /** A temporary file in any format that the system decodes. */
   uri: string;
+  /** The name in the photo library, when the system gives one. */
+  fileName: string | null;
   /** The EXIF capture time, when the image has one. */
   capturedAt: Timestamp | null;
 };
