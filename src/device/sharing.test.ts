@@ -17,6 +17,12 @@ describe("sharing", () => {
     expect(getSharedUri()).toMatch(/\/harbour\.jpg$/);
   });
 
+  it("replaces the characters of a name that Android cannot open", async () => {
+    await sharing.shareTextAsFile("{}", { ...EXPORT_OPTIONS, fileName: "[a]|b^.json" });
+
+    expect(getSharedUri()).toMatch(/\/_a__b_\.json$/);
+  });
+
   it("keeps the source file", async () => {
     const sourceUri = writeCacheFile("1.jpg", "pixels");
 
