@@ -1,4 +1,5 @@
 import "tsx/cjs";
+import path from "node:path";
 import type { ExpoConfig } from "expo/config";
 import { appConfig } from "../../app.config";
 
@@ -6,6 +7,6 @@ export default {
   name: appConfig.name,
   slug: appConfig.slug,
   platforms: ["web"],
-  web: { output: "single", favicon: "../../assets/icons/splash.png" },
+  web: { output: "single", favicon: path.join(__dirname, "../../assets/icons/splash.png") },
   experiments: { ...appConfig.experiments, typedRoutes: false },
 } satisfies ExpoConfig;
