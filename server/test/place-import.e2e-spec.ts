@@ -157,6 +157,18 @@ describe('importing an irregular file', () => {
     expect(summary).toMatchObject({ recordCount: 1, addedCount: 1 });
   });
 
+  it('reads lines that end in a carriage return alone', async () => {
+    await harness.importFile('PT.txt', `${buildGeoNamesLine({ id: '1' })}\r${buildGeoNamesLine({ id: '2' })}\r`);
+
+    expect(await harness.findIdsNearOrigin()).toEqual(['geonames_1', 'geonames_2']);
+  });
+
+  it('rejects an empty file, which a failed export leaves', async () => {
+    const result = harness.importFile('places.geojsonseq', '');
+
+    await expect(result).rejects.toThrow('places.geojsonseq is empty');
+  });
+
   it('reports a malformed line by its number in the file', async () => {
     const onMalformedLine = vi.fn();
 

@@ -27,6 +27,18 @@ describe('parseGeoNamesLine', () => {
   });
 
   it.each([
+    [
+      'quoted columns',
+      `"${buildGeoNamesLine({ name: 'The ""Old"" Park' }).replaceAll('\t', '"\t"')}"`,
+      'The "Old" Park',
+    ],
+    ['literal quotes', buildGeoNamesLine({ name: '"Old" and "New"' }), '"Old" and "New"'],
+    ['a trailing tab', `${buildGeoNamesLine()}\t`, 'Mill Park'],
+  ])('reads a row with %s', (_description, line, name) => {
+    expect(parseGeoNamesLine(line)).toMatchObject({ place: { name } });
+  });
+
+  it.each([
     [{ featureCode: 'PPL' }, 'otherType'],
     [{ name: '' }, 'unnamed'],
     [{ name: 'Mill Park (historical)' }, 'historical'],

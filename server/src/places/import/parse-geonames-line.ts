@@ -5,6 +5,7 @@ import { describeInvalidLine, type ParsedLine } from './parsed-line.js';
 import { placeNameSchema, resolvePlaceName } from './place-name.js';
 
 const COLUMN_COUNT = 19;
+const QUOTED_COLUMN_PATTERN = /^"[^"]*(""[^"]*)*"$/;
 const HISTORICAL_SUFFIX = '(historical)';
 
 const PLACE_TYPES_BY_FEATURE_CODE = new Map<string, PlaceType>([
@@ -20,13 +21,17 @@ const recordSchema = z.object({
   longitude: createNumericTextSchema(placeSchema.shape.lng),
 });
 
+/** GeoNames quotes no column, but a spreadsheet that saves the file may. */
+const unquoteColumn = (column: string): string =>
+  QUOTED_COLUMN_PATTERN.test(column) ? column.slice(1, -1).replaceAll('""', '"') : column;
+
 /** Parses one row of the tab-separated `geoname` table. */
 export const parseGeoNamesLine = (line: string): ParsedLine => {
-  const columns = line.split('\t');
-  if (columns.length !== COLUMN_COUNT) {
+  const columns = line.split('\t').map((column) => unquoteColumn(column.trim()));
+  if (columns.length < COLUMN_COUNT || columns.slice(COLUMN_COUNT).some((column) => column !== '')) {
     return { kind: 'malformed', message: `expected ${COLUMN_COUNT} tab-separated columns, found ${columns.length}` };
   }
-  const [geonameid, rawName, , , latitude, longitude, , featureCode = ''] = columns.map((column) => column.trim());
+  const [geonameid, rawName, , , latitude, longitude, , featureCode = ''] = columns;
   const type = PLACE_TYPES_BY_FEATURE_CODE.get(featureCode.toUpperCase());
   if (!type) {
     return { kind: 'skipped', reason: 'otherType' };

@@ -51,6 +51,9 @@ export class PlaceImporter {
         this.listener.onProgress(this.summary);
       }
     }
+    if (this.summary.recordCount === 0) {
+      throw new ImportError(`${filePath} is empty`);
+    }
     await this.writeBatch();
     this.summary.replacedSeedCount = await runPlacesTransaction(this.dataSource, supersedeSeedPlaces);
     return this.summary;
