@@ -27,26 +27,29 @@ export class PhotosService {
       this.storage.putObject(getObjectKey(storageKey, 'full'), full),
       this.storage.putObject(getObjectKey(storageKey, 'thumbnail'), thumbnail),
     ]);
-    await this.dataSource.transaction(async (manager) => {
+    const { affected } = await this.dataSource.transaction(async (manager) => {
       const revision = await allocateRevisions(userId, 1, manager);
-      await manager.update(
+      return manager.update(
         PhotoEntity,
         { userId, id: photoId, storageKey: IsNull() },
         { storageKey, byteCount: full.length, revision },
       );
     });
-
-    // A concurrent upload of different bytes can have set the key first.
-    const storedKey = await this.getStorageKey(userId, photoId);
-    if (storedKey !== storageKey) {
-      await this.storage.deleteObjects(storageKey);
-    }
-    return { storageKey: storedKey };
+    return affected === 1 ? { storageKey } : this.discardDuplicateUpload(userId, photoId, storageKey);
   }
 
   async downloadPhoto(userId: string, photoId: string, size: PhotoSize): Promise<Buffer> {
     const storageKey = await this.getStorageKey(userId, photoId);
     return this.storage.getObject(getObjectKey(storageKey, size));
+  }
+
+  /** A concurrent upload set the key first. Its objects are also this upload's if the bytes were equal. */
+  private async discardDuplicateUpload(userId: string, photoId: string, duplicateKey: string): Promise<UploadResult> {
+    const storageKey = await this.getStorageKey(userId, photoId);
+    if (storageKey !== duplicateKey) {
+      await this.storage.deleteObjects(duplicateKey);
+    }
+    return { storageKey };
   }
 
   private async getPhoto(userId: string, photoId: string): Promise<PhotoEntity> {

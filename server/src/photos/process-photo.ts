@@ -1,11 +1,17 @@
 import { BadRequestException, UnsupportedMediaTypeException } from '@nestjs/common';
+import pLimit from 'p-limit';
 import sharp, { type JpegOptions } from 'sharp';
 import { MAX_PHOTO_EDGE_PX, THUMBNAIL_EDGE_PX } from './photo-format.js';
 import type { PhotoSize } from './photos.schemas.js';
 
-// Chroma subsampling would bleed colour across thin lines.
-const FULL_JPEG_OPTIONS: JpegOptions = { quality: 90, chromaSubsampling: '4:4:4' };
+// Optimised Huffman tables would save 5% of the file, but hold the whole image's coefficients in memory.
+const FULL_JPEG_OPTIONS: JpegOptions = { quality: 90, optimiseCoding: false };
 const THUMBNAIL_JPEG_OPTIONS: JpegOptions = { quality: 80 };
+
+// sharp shares libuv's four threads with file reads, gzip and argon2, which a burst of uploads must not block.
+const MAX_CONCURRENT_ENCODE_COUNT = 2;
+
+const limitConcurrency = pLimit(MAX_CONCURRENT_ENCODE_COUNT);
 
 // Each image is processed once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
@@ -36,8 +42,8 @@ export const processPhoto = async (bytes: Buffer): Promise<Record<PhotoSize, Buf
     throw new BadRequestException(`photo long edge ${longEdgePx} exceeds MAX_PHOTO_EDGE_PX (${MAX_PHOTO_EDGE_PX})`);
   }
   const [full, thumbnail] = await Promise.all([
-    encodeJpeg(bytes, MAX_PHOTO_EDGE_PX, FULL_JPEG_OPTIONS),
-    encodeJpeg(bytes, THUMBNAIL_EDGE_PX, THUMBNAIL_JPEG_OPTIONS),
+    limitConcurrency(encodeJpeg, bytes, MAX_PHOTO_EDGE_PX, FULL_JPEG_OPTIONS),
+    limitConcurrency(encodeJpeg, bytes, THUMBNAIL_EDGE_PX, THUMBNAIL_JPEG_OPTIONS),
   ]).catch(rejectUndecodableImage);
   return { full, thumbnail };
 };
