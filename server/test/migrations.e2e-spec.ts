@@ -1,11 +1,14 @@
 import { createDataSource } from '../src/database/create-data-source.js';
+import { startServerProcess } from './support/server-process.js';
 import { useTestEnvironment } from './support/test-environment.js';
 
-const dataSource = createDataSource(useTestEnvironment().databaseUrl);
+const environment = useTestEnvironment();
+const dataSource = createDataSource(environment.databaseUrl);
 
 beforeAll(async () => {
   await dataSource.initialize();
 });
+afterEach(() => dataSource.runMigrations());
 afterAll(() => dataSource.destroy());
 
 describe('the migrations', () => {
@@ -22,5 +25,13 @@ describe('the migrations', () => {
     }
 
     expect(await dataSource.runMigrations()).toHaveLength(migrationCount);
+  });
+});
+
+describe('a database with a pending migration', () => {
+  it('stops the server with a message that names the command to run', async () => {
+    await dataSource.undoLastMigration();
+
+    await expect(startServerProcess(environment)).rejects.toThrow('npm run migration:run');
   });
 });
