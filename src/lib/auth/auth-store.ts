@@ -103,10 +103,12 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
 
       signOut: async () => {
         const account = getOpenAccount();
-        // Signing out works offline, so it does not wait for the server.
-        revokeToken({ client: account.api }).catch((error: unknown) => {
-          console.warn("revoking the token failed", error);
-        });
+        if (services.connectivity.isOnline()) {
+          // Signing out must not wait for a slow or failing server.
+          revokeToken({ client: account.api }).catch((error: unknown) => {
+            console.warn("revoking the token failed", error);
+          });
+        }
         await closeAccount(account, null);
       },
 

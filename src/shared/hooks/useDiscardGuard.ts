@@ -2,13 +2,19 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { navigateBack } from "@/shared/navigation/navigate-back";
 import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 
-/**
- * Asks before the screen is left while `hasChanges`, by button, swipe or Android back. Call
- * `releaseGuard` before navigating away after a save or a delete.
- */
-export const useDiscardGuard = (hasChanges: boolean): { releaseGuard: () => void } => {
+/** Both functions are for after a save or a delete, when there is nothing left to ask about. */
+type DiscardGuard = {
+  /** Lets the next navigation through. */
+  releaseGuard: () => void;
+  /** Navigates back. */
+  leaveScreen: () => void;
+};
+
+/** Asks before the screen is left while `hasChanges`, by button, swipe or Android back. */
+export const useDiscardGuard = (hasChanges: boolean): DiscardGuard => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -29,9 +35,14 @@ export const useDiscardGuard = (hasChanges: boolean): { releaseGuard: () => void
     }
   });
 
-  return {
-    releaseGuard: () => {
-      isReleasedRef.current = true;
-    },
+  const releaseGuard = (): void => {
+    isReleasedRef.current = true;
   };
+
+  const leaveScreen = (): void => {
+    releaseGuard();
+    navigateBack();
+  };
+
+  return { releaseGuard, leaveScreen };
 };

@@ -11,7 +11,6 @@ import { useProfile } from "@/lib/settings/user-settings";
 import { useUpdateProfileMutation } from "@/lib/settings/useUpdateProfileMutation";
 import { MediaPicker } from "@/shared/components/media-picker/MediaPicker";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
-import { navigateBack } from "@/shared/navigation/navigate-back";
 import { Banner } from "@/shared/ui/banner/Banner";
 import { Button } from "@/shared/ui/button/Button";
 import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
@@ -33,15 +32,10 @@ export const EditProfileScreen = (): ReactElement => {
     defaultValues: { displayName, media },
   });
   const { field: mediaField } = useController({ control, name: "media" });
-  const { releaseGuard } = useDiscardGuard(formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(formState.isDirty);
 
   const saveProfile = handleSubmit((values) =>
-    profileMutation.mutate(values, {
-      onSuccess: () => {
-        releaseGuard();
-        navigateBack();
-      },
-    }),
+    profileMutation.mutate(values, { onSuccess: leaveScreen }),
   );
 
   return (
