@@ -5,13 +5,13 @@ import type { Profile } from "@/domain/records/profile";
 import type { Session, SessionDraft } from "@/domain/records/session";
 import type { Spot } from "@/domain/records/spot";
 import type { Database } from "@/lib/database/local-store";
+import { insertCollection } from "@/lib/database/repositories/collection-repository";
 import { insertGoal } from "@/lib/database/repositories/goal-repository";
 import { insertPhoto } from "@/lib/database/repositories/photo-repository";
 import { insertProfile } from "@/lib/database/repositories/profile-repository";
 import { insertDraft } from "@/lib/database/repositories/session-draft-repository";
 import { insertSession } from "@/lib/database/repositories/session-repository";
 import { insertSpot } from "@/lib/database/repositories/spot-repository";
-import { collections } from "@/lib/database/schema/collections";
 import { getPhotoPath } from "@/lib/photos/photo-paths";
 import type { FileService } from "@/lib/services/storage.types";
 import { buildJpeg } from "./builders/jpeg";
@@ -38,9 +38,7 @@ export const seedRecords = async (
   for (const photo of records.photos ?? []) await insertPhoto(db, photo);
   for (const spot of records.spots ?? []) await insertSpot(db, spot);
   for (const goal of records.goals ?? []) await insertGoal(db, goal);
-  for (const collection of records.collections ?? []) {
-    await db.insert(collections).values({ ...collection, isPending: true });
-  }
+  for (const collection of records.collections ?? []) await insertCollection(db, collection);
 };
 
 /** Returns `photo` with the paths of a small JPEG written for each of its sizes. */

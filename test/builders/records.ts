@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addMinutes } from "date-fns/addMinutes";
+import type { Piece } from "@/domain/portfolio/piece";
 import type { Collection } from "@/domain/records/collection";
 import type { Goal } from "@/domain/records/goal";
 import type { LocalPhoto } from "@/domain/records/photo";
@@ -114,5 +115,12 @@ export const buildCollection = (overrides: Partial<Collection> = {}): Collection
   ...buildSyncedRecord(),
   name: "Coast",
   createdAt: CREATED_AT,
+  ...overrides,
+});
+
+export const buildPiece = (overrides: Partial<Piece> = {}): Piece => ({
+  ...buildPhoto({ inPortfolio: true, portfolioOrder: "a0" }),
+  session: buildSession(),
+  spotName: null,
   ...overrides,
 });

@@ -26,3 +26,8 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+
+// A ScrollView has no native view in Jest, so there is no offset to observe.
+jest.mock("react-native-reanimated/src/hook/useScrollOffset", () => ({
+  useScrollOffset: () => require("react-native-reanimated").useSharedValue(0),
+}));

@@ -37,3 +37,5 @@ export const countDaysBetween = (startDate: LocalDate, endDate: LocalDate): numb
 /** Weeks run Monday to Sunday. */
 export const getWeekStart = (date: LocalDate): LocalDate =>
   getLocalDate(startOfISOWeek(parseISO(date)));
+
+export const getYear = (date: LocalDate): number => Number.parseInt(date, 10);

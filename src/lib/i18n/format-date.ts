@@ -1,7 +1,7 @@
 import { getCalendars } from "expo-localization";
 import memoize from "lodash/memoize";
 import type { LocalDate, Timestamp } from "@/domain/records/synced-record";
-import { getUtcOffsetMinutes, getWallClock } from "@/domain/time/local-date";
+import { getUtcOffsetMinutes, getWallClock, getYear } from "@/domain/time/local-date";
 import { DEVICE_LOCALE } from "./device-locale";
 
 const DATE_STYLES = {
@@ -35,3 +35,7 @@ export const formatTime = (
   timestamp: Timestamp,
   utcOffsetMinutes = getUtcOffsetMinutes(new Date(timestamp)),
 ): string => getFormatter(TIME_STYLE).format(getWallClock(timestamp, utcOffsetMinutes));
+
+/** "11 Jun" in the year of `today`, and "11 Jun 2026" in any other. */
+export const formatShortDate = (date: LocalDate, today: LocalDate): string =>
+  formatDate(date, getYear(date) === getYear(today) ? "dayMonth" : "dayMonthYear");

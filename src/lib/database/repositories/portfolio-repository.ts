@@ -1,0 +1,60 @@
+import { and, asc, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
+import { calculateMovedKeys, type ItemMove } from "@/domain/ordering/order-keys";
+import type { Piece } from "@/domain/portfolio/piece";
+import type { Database } from "@/lib/database/local-store";
+import { photos } from "@/lib/database/schema/photos";
+import { sessions } from "@/lib/database/schema/sessions";
+import { spots } from "@/lib/database/schema/spots";
+import { updatePhoto } from "./photo-repository";
+
+export const PIECE_TABLES = [photos, sessions, spots];
+
+const { title, medium, palette, startedAt, utcOffsetMinutes } = getTableColumns(sessions);
+
+const PIECE_COLUMNS = {
+  ...getTableColumns(photos),
+  session: { title, medium, palette, startedAt, utcOffsetMinutes },
+  spotName: spots.name,
+};
+
+// The return type is Drizzle's query builder, which callers extend with an order and a limit.
+const selectPieces = (db: Database, condition?: SQL) =>
+  db
+    .select(PIECE_COLUMNS)
+    .from(sessions)
+    .innerJoin(photos, eq(photos.sessionId, sessions.id))
+    .leftJoin(spots, and(eq(spots.id, sessions.spotId), eq(spots.deleted, false)))
+    .where(and(eq(photos.deleted, false), eq(sessions.deleted, false), condition));
+
+/** Returns the starred photos in the user's order. */
+export const listPortfolioPieces = (db: Database): Promise<Piece[]> =>
+  selectPieces(db, eq(photos.inPortfolio, true)).orderBy(
+    asc(photos.portfolioOrder),
+    asc(photos.id),
+  );
+
+/** Returns one page of all session photos, starred or not, newest first. */
+export const listCandidatePieces = (
+  db: Database,
+  offset: number,
+  limit: number,
+): Promise<Piece[]> =>
+  selectPieces(db)
+    .orderBy(desc(sessions.startedAt), desc(sessions.id), desc(photos.sessionOrder))
+    .limit(limit)
+    .offset(offset);
+
+export const findPiece = async (db: Database, photoId: string): Promise<Piece | null> => {
+  const [piece] = await selectPieces(db, eq(photos.id, photoId));
+  return piece ?? null;
+};
+
+export const movePiece = async (db: Database, move: ItemMove): Promise<void> => {
+  const pieces = await listPortfolioPieces(db);
+  const items = pieces.flatMap(({ id, portfolioOrder }) =>
+    portfolioOrder === null ? [] : { id, orderKey: portfolioOrder },
+  );
+  for (const { id, orderKey } of calculateMovedKeys(items, move)) {
+    await updatePhoto(db, id, { portfolioOrder: orderKey });
+  }
+};

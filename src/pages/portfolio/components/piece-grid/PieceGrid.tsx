@@ -1,0 +1,92 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type NativeScrollEvent, StyleSheet, useWindowDimensions } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
+import { buildMove } from "@/domain/ordering/order-keys";
+import type { Piece } from "@/domain/portfolio/piece";
+import { playHaptic } from "@/lib/haptics/play-haptic";
+import { useToday } from "@/shared/hooks/useToday";
+import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
+import { useMovePieceMutation } from "../../hooks/portfolio-mutations";
+import { DRAG_DELAY_MS, PieceTile } from "../piece-tile/PieceTile";
+import { PieceViewer } from "../piece-viewer/PieceViewer";
+
+const MIN_COLUMN_COUNT = 2;
+const MIN_TABLET_COLUMN_WIDTH = 220;
+const ROWS_PER_PAGE = 6;
+
+type PieceGridProps = { pieces: Piece[]; footer: ReactNode };
+
+/** react-native-sortables does not virtualise, so pieces are rendered in pages as the user scrolls. */
+export const PieceGrid = ({ pieces, footer }: PieceGridProps): ReactElement => {
+  const today = useToday();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const { mutate: writeMove } = useMovePieceMutation();
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const [pageCount, setPageCount] = useState(1);
+  const windowWidth = useWindowDimensions().width;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(windowWidth / MIN_TABLET_COLUMN_WIDTH));
+  const renderedPieces = pieces.slice(0, pageCount * ROWS_PER_PAGE * columnCount);
+
+  const renderPagesAhead = ({ contentOffset, layoutMeasurement }: NativeScrollEvent): void => {
+    // A row is at least as tall as a column is wide.
+    const pageHeight = (ROWS_PER_PAGE * windowWidth) / columnCount;
+    const requiredHeight = contentOffset.y + 2 * layoutMeasurement.height;
+    setPageCount(Math.max(pageCount, Math.ceil(requiredHeight / pageHeight)));
+  };
+
+  const movePiece = (photoId: string, toIndex: number): void =>
+    writeMove(buildMove(pieces, photoId, toIndex));
+
+  return (
+    <>
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        onScroll={({ nativeEvent }) => renderPagesAhead(nativeEvent)}
+        contentContainerStyle={styles.content}
+      >
+        <Sortable.Grid
+          data={renderedPieces}
+          columns={columnCount}
+          rowGap={SPACING.md}
+          columnGap={SPACING.md}
+          scrollableRef={scrollViewRef}
+          dragActivationDelay={DRAG_DELAY_MS}
+          itemEntering={null}
+          onDragStart={() => playHaptic("impact")}
+          onOrderChange={() => playHaptic("selection")}
+          onDragEnd={({ key, fromIndex, toIndex }) =>
+            toIndex !== fromIndex && movePiece(key, toIndex)
+          }
+          renderItem={({ item: piece, index }) => (
+            <PieceTile
+              piece={piece}
+              index={index}
+              pieceCount={pieces.length}
+              today={today}
+              onPress={() => setViewerIndex(index)}
+              onMove={(toIndex) => movePiece(piece.id, toIndex)}
+            />
+          )}
+        />
+        {renderedPieces.length === pieces.length && footer}
+      </Animated.ScrollView>
+      {viewerIndex !== null && (
+        <PieceViewer
+          pieces={pieces}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.xl,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryContent } from "@/shared/components/query-content/QueryContent";
+import { Screen } from "@/shared/ui/screen/Screen";
+import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
+import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
+import { PREVIEW_PAGE_HEIGHT } from "../components/pdf-preview/PdfPreview";
+import { PdfForm } from "../form/PdfForm";
+import { usePortfolioQuery } from "../hooks/portfolio-queries";
+
+export const PdfScreen = ({ collectionId }: { collectionId: string | null }): ReactElement => {
+  const { t } = useTranslation();
+  const portfolioQuery = usePortfolioQuery();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("portfolio.pdf.title")} exitType="close" />
+      <QueryContent query={portfolioQuery} skeleton={<Skeleton height={PREVIEW_PAGE_HEIGHT} />}>
+        {(portfolio) => <PdfForm portfolio={portfolio} initialCollectionId={collectionId} />}
+      </QueryContent>
+    </Screen>
+  );
+};
