@@ -99,8 +99,10 @@ const assertProductionApiUrl = (apiUrl = ""): void => {
 };
 
 export default (): ExpoConfig => {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (process.env.NODE_ENV === "production") {
-    assertProductionApiUrl(process.env.EXPO_PUBLIC_API_URL);
+    assertProductionApiUrl(apiUrl);
   }
-  return withoutPushEntitlement({ ...appConfig });
+  // Metro caches an inlined variable, so index.tsx would keep the URL of an earlier build.
+  return withoutPushEntitlement({ ...appConfig, extra: { apiUrl } });
 };

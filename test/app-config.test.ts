@@ -17,10 +17,10 @@ describe("app config", () => {
     },
   );
 
-  it("accepts a production build with an https URL", () => {
+  it("passes an https URL to a production build", () => {
     setEnvironment("production", "https://api.pochade.test");
 
-    expect(createAppConfig().name).toBe("Pochade");
+    expect(createAppConfig().extra).toEqual({ apiUrl: "https://api.pochade.test" });
   });
 
   it("accepts a development build without EXPO_PUBLIC_API_URL", () => {
