@@ -1,5 +1,6 @@
 import { getTableName } from "drizzle-orm";
 import { pullChanges, pushChanges } from "@/lib/api/generated/sdk.gen";
+import type { PullResult } from "@/lib/api/generated/types.gen";
 import type { Database } from "@/lib/database/local-store";
 import {
   readDeviceValue,
@@ -38,21 +39,28 @@ const pushPendingChanges = async (
   }
 };
 
+const applyPage = async (db: Database, page: PullResult): Promise<void> => {
+  const { isRestored } = await readDeviceValue(db, PULL_CHECKPOINT);
+  await applyChanges(db, page.changes);
+  await writeDeviceValue(db, PULL_CHECKPOINT, {
+    cursor: page.cursor,
+    isRestored: isRestored || !page.hasMore,
+  });
+};
+
 const pullAllPages = async ({ store, api }: SyncContext, signal: AbortSignal): Promise<void> => {
-  while (true) {
-    const { cursor, isRestored } = await store.read((db) => readDeviceValue(db, PULL_CHECKPOINT));
-    const { data: page } = await pullChanges({ client: api, query: { since: cursor }, signal });
-    await store.write(async (db) => {
-      await applyChanges(db, page.changes);
-      await writeDeviceValue(db, PULL_CHECKPOINT, {
-        cursor: page.cursor,
-        isRestored: isRestored || !page.hasMore,
-      });
-    }, "background");
-    if (!page.hasMore) {
-      return;
-    }
+  const fetchPage = async (since: number): Promise<PullResult> =>
+    (await pullChanges({ client: api, query: { since }, signal })).data;
+  const writePage = (page: PullResult): Promise<void> =>
+    store.write((db) => applyPage(db, page), "background");
+
+  const { cursor } = await store.read((db) => readDeviceValue(db, PULL_CHECKPOINT));
+  let page = await fetchPage(cursor);
+  while (page.hasMore) {
+    const [nextPage] = await Promise.all([fetchPage(page.cursor), writePage(page)]);
+    page = nextPage;
   }
+  await writePage(page);
 };
 
 const recordBackupIfComplete = async (db: Database): Promise<void> => {
