@@ -6,7 +6,7 @@ import { LAST_BACKUP_AT, PULL_CHECKPOINT } from "./sync-values";
 import { countUnsyncedRecords, readUnsyncedRecords, type UnsyncedCounts } from "./unsynced-records";
 
 /** "waiting" resumes automatically; "failed" needs the user. */
-export type BackupState = "backedUp" | "backingUp" | "restoring" | "waiting" | "failed";
+type BackupState = "backedUp" | "backingUp" | "restoring" | "waiting" | "failed";
 
 export type SyncFailure = "offline" | "server" | "storage";
 
