@@ -3,6 +3,10 @@ import { HeadlessDevice } from "./HeadlessDevice";
 
 export const EMAIL = "mara@example.com";
 
+const devices: HeadlessDevice[] = [];
+
+afterEach(() => Promise.all(devices.splice(0).map((device) => device.killApp())));
+
 /** Runs the timers that follow a write, and the requests that they start. */
 export const flushWorkers = (): Promise<void> => jest.advanceTimersByTimeAsync(1000);
 
@@ -27,11 +31,12 @@ export const createSyncFixture = () => {
   const api = new FakeApi();
   api.createAccount(EMAIL);
 
-  const createDevice = (): HeadlessDevice =>
-    new HeadlessDevice(
-      { apiBaseUrl: "http://api.test", fetch: api.fetch },
-      api.createAccount(EMAIL),
-    );
+  const createDevice = (): HeadlessDevice => {
+    const server = { apiBaseUrl: "http://api.test", fetch: api.fetch };
+    const device = new HeadlessDevice(server, api.createAccount(EMAIL));
+    devices.push(device);
+    return device;
+  };
 
   /** Returns a signed-in device whose first sync has ended. */
   const launchDevice = async (): Promise<HeadlessDevice> => {

@@ -155,7 +155,7 @@ describe("getPhotoFilePath", () => {
     await phone.launchApp();
     await jest.advanceTimersByTimeAsync(150);
 
-    void requestFullImage("visible");
+    void Promise.allSettled([requestFullImage("visible")]);
     await flushWorkers();
 
     expect(listDownloads().slice(4)).toEqual(["visible?size=full"]);
