@@ -16,7 +16,7 @@ const buildTodayInsights = (overridesList: Partial<Session>[]) =>
 it("draws a hue bucket in the mean colour of its swatches", () => {
   const insights = buildTodayInsights([
     { palette: ["#ff0000", "#808080"] },
-    { palette: ["#9b0000", "#cc0000"] },
+    { palette: ["#990000", "#cc0000"] },
   ]);
 
   expect(insights?.colors).toEqual([

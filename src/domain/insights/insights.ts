@@ -5,12 +5,7 @@ import orderBy from "lodash/orderBy";
 import sumBy from "lodash/sumBy";
 import { rankFundamentals } from "@/domain/challenges/challenge-practice";
 import type { Fundamental } from "@/domain/challenges/fundamental";
-import {
-  calculateMeanColor,
-  getHueBucket,
-  HUE_BUCKETS,
-  type HueBucket,
-} from "@/domain/palette/hue-bucket";
+import { type ColorUsage, groupSwatchesByHue } from "@/domain/palette/hue-bucket";
 import { MEDIA, type Medium } from "@/domain/records/medium";
 import type { Session } from "@/domain/records/session";
 import type { LocalDate } from "@/domain/records/synced-record";
@@ -37,9 +32,6 @@ export type InsightSession = Pick<
   | "palette"
 > & { date: LocalDate };
 
-/** `share` is the bucket's fraction of all swatches. */
-export type ColorUsage = { bucket: HueBucket; meanColor: string; share: number };
-
 export type ThemeUsage = { theme: string; sessionCount: number };
 
 export type MediumUsage = { medium: Medium; minutes: number };
@@ -60,14 +52,7 @@ type Insights = {
 
 const rankColors = (sessions: InsightSession[]): ColorUsage[] => {
   const swatches = sessions.flatMap((session) => session.palette);
-  const swatchesByBucket = groupBy(swatches, getHueBucket);
-  const usages = HUE_BUCKETS.flatMap((bucket) => {
-    const group = swatchesByBucket[bucket];
-    return group
-      ? { bucket, meanColor: calculateMeanColor(group), share: group.length / swatches.length }
-      : [];
-  });
-  return orderBy(usages, "share", "desc").slice(0, TOP_COLOR_COUNT);
+  return orderBy(groupSwatchesByHue(swatches), "share", "desc").slice(0, TOP_COLOR_COUNT);
 };
 
 const rankThemes = (sessions: InsightSession[]): ThemeUsage[] => {

@@ -1,42 +1,58 @@
-import { convertOklabToRgb, convertRgbToHsl, serializeHex } from "culori/fn";
+import { convertRgbToHsl, parseHex, type Rgb, serializeHex } from "culori/fn";
+import compact from "lodash/compact";
+import groupBy from "lodash/groupBy";
 import meanBy from "lodash/meanBy";
-import { convertHexToOklab } from "./color-distance";
 
-// Ordered by HSL hue angle, with red centred on 0 degrees.
-const HUES = [
-  "red",
-  "orange",
-  "yellow",
-  "lime",
-  "green",
-  "emerald",
-  "teal",
-  "azure",
-  "blue",
-  "violet",
-  "magenta",
-  "rose",
+// The bands are uneven because HSL hue is: equal ones would call golden yellows orange.
+const HUE_BANDS = [
+  { hue: "red", endDegrees: 15 },
+  { hue: "orange", endDegrees: 38 },
+  { hue: "yellow", endDegrees: 65 },
+  { hue: "lime", endDegrees: 95 },
+  { hue: "green", endDegrees: 140 },
+  { hue: "emerald", endDegrees: 165 },
+  { hue: "teal", endDegrees: 192 },
+  { hue: "azure", endDegrees: 218 },
+  { hue: "blue", endDegrees: 248 },
+  { hue: "violet", endDegrees: 285 },
+  { hue: "magenta", endDegrees: 320 },
+  { hue: "rose", endDegrees: 348 },
 ] as const;
 
-export const HUE_BUCKETS = [...HUES, "neutral"] as const;
+type HueBucket = (typeof HUE_BANDS)[number]["hue"] | "neutral";
 
-export type HueBucket = (typeof HUE_BUCKETS)[number];
+/** `share` is the bucket's fraction of all swatches. */
+export type ColorUsage = { bucket: HueBucket; meanColor: string; share: number };
 
-const BUCKET_DEGREES = 360 / HUES.length;
-const MIN_OKLAB_CHROMA = 0.025;
+const HUE_BUCKETS: HueBucket[] = [...HUE_BANDS.map(({ hue }) => hue), "neutral"];
 
-export const getHueBucket = (swatch: string): HueBucket => {
-  const color = convertHexToOklab(swatch);
-  if (Math.hypot(color.a, color.b) < MIN_OKLAB_CHROMA) {
+// Chroma is the range of the RGB channels, from 0 to 1.
+const MIN_CHROMA = 0.1;
+
+const getHueBucket = (color: Rgb): HueBucket => {
+  const { r, g, b } = color;
+  if (Math.max(r, g, b) - Math.min(r, g, b) < MIN_CHROMA) {
     return "neutral";
   }
-  const { h: hueDegrees = 0 } = convertRgbToHsl(convertOklabToRgb(color));
-  return HUES[Math.round(hueDegrees / BUCKET_DEGREES)] ?? "red";
+  const { h: hueDegrees = 0 } = convertRgbToHsl(color);
+  return HUE_BANDS.find(({ endDegrees }) => hueDegrees < endDegrees)?.hue ?? "red";
 };
 
-export const calculateMeanColor = (swatches: string[]): string => {
-  const colors = swatches.map(convertHexToOklab);
-  return serializeHex(
-    convertOklabToRgb({ l: meanBy(colors, "l"), a: meanBy(colors, "a"), b: meanBy(colors, "b") }),
-  );
+const calculateMeanColor = (colors: Rgb[]): string =>
+  serializeHex({
+    mode: "rgb",
+    r: meanBy(colors, "r"),
+    g: meanBy(colors, "g"),
+    b: meanBy(colors, "b"),
+  });
+
+/** Returns the buckets that have swatches, in hue order with neutrals last. */
+export const groupSwatchesByHue = (swatches: string[]): ColorUsage[] => {
+  const colorsByBucket = groupBy(compact(swatches.map(parseHex)), getHueBucket);
+  return HUE_BUCKETS.flatMap((bucket) => {
+    const colors = colorsByBucket[bucket];
+    return colors
+      ? { bucket, meanColor: calculateMeanColor(colors), share: colors.length / swatches.length }
+      : [];
+  });
 };

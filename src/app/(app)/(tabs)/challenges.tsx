@@ -5,6 +5,6 @@ import { ChallengesScreen } from "@/pages/challenges/screens/ChallengesScreen";
 
 export default function ChallengesRoute(): ReactElement {
   const params = useLocalSearchParams<{ fundamental?: string }>();
-  const fundamental = FUNDAMENTALS.find((name) => name === params.fundamental) ?? FUNDAMENTALS[0];
-  return <ChallengesScreen fundamental={fundamental} />;
+  const fundamental = FUNDAMENTALS.find((name) => name === params.fundamental);
+  return <ChallengesScreen routeFundamental={fundamental} />;
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import countBy from "lodash/countBy";
 import type { ReactElement } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   CHALLENGES,
@@ -8,6 +9,7 @@ import {
   listChallenges,
 } from "@/domain/challenges/challenge-catalogue";
 import type { Fundamental } from "@/domain/challenges/fundamental";
+import { FUNDAMENTALS } from "@/domain/challenges/fundamental";
 import { usePracticeHistoryQuery } from "@/lib/progress/usePracticeHistoryQuery";
 import { FundamentalTabs } from "@/shared/components/fundamental-tabs/FundamentalTabs";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
@@ -21,8 +23,15 @@ import { ChallengeCard } from "../components/challenge-card/ChallengeCard";
 
 const CARD_HEIGHT = 156;
 
-export const ChallengesScreen = ({ fundamental }: { fundamental: Fundamental }): ReactElement => {
+type ChallengesScreenProps = { routeFundamental: Fundamental | undefined };
+
+export const ChallengesScreen = ({ routeFundamental }: ChallengesScreenProps): ReactElement => {
   const { t } = useTranslation();
+  // The tab bar navigates without params, so the last selection is kept in state.
+  const [fundamental, setFundamental] = useState(routeFundamental ?? FUNDAMENTALS[0]);
+  if (routeFundamental !== undefined && routeFundamental !== fundamental) {
+    setFundamental(routeFundamental);
+  }
   const historyQuery = usePracticeHistoryQuery();
   const completionCounts = countBy(historyQuery.data, "challengeId");
   const challenges = listChallenges(fundamental);

@@ -31,6 +31,7 @@ export const ChallengePickerSheet = ({
         <ChallengeRow
           key={challenge.id}
           challenge={challenge}
+          isArtHidden
           isPromptShown
           onPress={() => onSelect(challenge)}
         >

@@ -13,6 +13,7 @@ import { SPACING } from "@/theme/layout.constant";
 type ChallengeRowProps = {
   challenge: Challenge;
   onPress: () => void;
+  isArtHidden?: boolean;
   isPromptShown?: boolean;
   /** Drawn opposite the title. */
   children?: ReactNode;
@@ -21,6 +22,7 @@ type ChallengeRowProps = {
 export const ChallengeRow = ({
   challenge,
   onPress,
+  isArtHidden = false,
   isPromptShown = false,
   children,
 }: ChallengeRowProps): ReactElement => {
@@ -29,7 +31,7 @@ export const ChallengeRow = ({
   return (
     <Touchable onPress={() => onPress()}>
       <Card style={styles.card}>
-        <FundamentalArt fundamental={fundamental} size={56} />
+        {!isArtHidden && <FundamentalArt fundamental={fundamental} size={56} />}
         <View style={styles.content}>
           <SplitRow>
             <Text variant="label">{t(`challenges.catalogue.${id}.title`)}</Text>

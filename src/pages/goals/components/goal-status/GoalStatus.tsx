@@ -37,6 +37,13 @@ export const GoalStatus = ({ progress }: { progress: GoalProgress }): ReactEleme
           <Text variant="caption" color="textSecondary">
             {formatGoalPace(goal.type, calculateGoalPace(progress, today))}
           </Text>
+          {goal.type === "newSpotsPerMonth" && (
+            <LinkButton
+              label={t("goals.findPlace")}
+              onPress={() => router.dismissTo("/map?nearby=1")}
+              style={styles.link}
+            />
+          )}
           {goal.type === "challengesPerMonth" && (
             <LinkButton
               label={t("goals.findChallenge")}

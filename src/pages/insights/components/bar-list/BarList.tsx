@@ -7,7 +7,7 @@ import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { RADIUS, SPACING } from "@/theme/layout.constant";
 
 const BAR_HEIGHT = 14;
-const LABEL_WIDTH = 80;
+const LABEL_WIDTH = 84;
 const VALUE_WIDTH = 76;
 const MAX_FONT_SCALE = 1.3;
 

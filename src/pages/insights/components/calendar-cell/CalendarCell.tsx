@@ -32,7 +32,7 @@ export const CalendarCell = ({
     );
   }
   return (
-    <View style={[styles.cell, date < today && styles.pastCell]}>
+    <View style={[styles.cell, date < today ? styles.pastCell : styles.upcomingCell]}>
       {session && <SessionCover session={session} coverPhoto={coverPhoto} style={styles.layer} />}
       {!session && date === today && <View style={[styles.layer, styles.todayOutline]} />}
       <Text
@@ -51,6 +51,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     cell: { flex: 1, aspectRatio: 1, borderRadius: RADIUS.image, overflow: "hidden" },
     pastCell: { backgroundColor: colors.surfaceMuted },
+    upcomingCell: { backgroundColor: colors.background },
     lockedCell: { alignItems: "center", justifyContent: "center" },
     layer: { position: "absolute", inset: 0 },
     todayOutline: { borderWidth: BORDER_WIDTH, borderStyle: "dashed", borderColor: colors.accent },

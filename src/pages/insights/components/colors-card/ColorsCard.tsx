@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import type { ColorUsage } from "@/domain/insights/insights";
+import type { ColorUsage } from "@/domain/palette/hue-bucket";
 import { Text } from "@/shared/ui/text/Text";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { SPACING } from "@/theme/layout.constant";

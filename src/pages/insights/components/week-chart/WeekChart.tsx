@@ -10,6 +10,8 @@ import { SPACING } from "@/theme/layout.constant";
 import { TEXT_STYLES } from "@/theme/typography.constant";
 
 const CHART_HEIGHT = 108;
+// Four digits fit one column on a 320-point screen.
+const LABEL_FONT_SIZE = 9;
 const LABEL_HEIGHT = 16;
 const MAX_BAR_HEIGHT = CHART_HEIGHT - LABEL_HEIGHT;
 const MIN_BAR_HEIGHT = 2;
@@ -62,7 +64,7 @@ export const WeekChart = ({ weeks }: { weeks: WeekTotal[] }): ReactElement => {
                 y={CHART_HEIGHT - height - SPACING.xs}
                 textAnchor="middle"
                 fontFamily={TEXT_STYLES.footnote.fontFamily}
-                fontSize={10}
+                fontSize={LABEL_FONT_SIZE}
                 fill={colors.textSecondary}
               >
                 {minutes}
