@@ -3,7 +3,8 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useAccount } from "@/lib/account/AccountContext";
 import { useServices } from "@/lib/services/ServicesContext";
-import { createQueryClient, refreshQueriesOnWrite } from "./query-client";
+import { createQueryClient } from "./query-client";
+import { refreshQueriesOnWrite } from "./refresh-on-write";
 
 type AccountQueryProviderProps = { onWriteFailure: () => void; children: ReactNode };
 
