@@ -28,7 +28,9 @@ export const ProgressLinks = (): ReactElement => {
       {LINKS.map(({ name, icon }) => (
         <Touchable key={name} onPress={() => router.navigate(`/${name}`)} style={styles.tile}>
           <Icon icon={icon} size={22} color="accent" />
-          <Text variant="captionLabel">{t(`profile.links.${name}`)}</Text>
+          <Text variant="captionLabel" numberOfLines={1} adjustsFontSizeToFit>
+            {t(`profile.links.${name}`)}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -41,7 +43,7 @@ const createStyles = (colors: Colors) =>
     tile: {
       ...getSurfaceStyle(colors),
       flexGrow: 1,
-      minWidth: "26%",
+      flexBasis: 110,
       gap: SPACING.sm,
       paddingVertical: SPACING.md,
       paddingHorizontal: 10,

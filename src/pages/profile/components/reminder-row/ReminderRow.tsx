@@ -14,7 +14,8 @@ export const ReminderRow = (): ReactElement => {
   const { status, openSettings } = usePermission("notifications");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (status === "denied" || status === "blocked") {
+  // Android also reports "denied" before the first request, when no reminder has been asked for.
+  if (status === "blocked" || (status === "denied" && profile.reminderTime !== null)) {
     return (
       <LinkRow
         icon={BellOff}
