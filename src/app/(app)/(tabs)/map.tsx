@@ -3,6 +3,6 @@ import type { ReactElement } from "react";
 import { MapScreen } from "@/pages/map/screens/MapScreen";
 
 export default function MapRoute(): ReactElement {
-  const { nearby } = useLocalSearchParams<{ nearby?: string }>();
-  return <MapScreen isNearbyRequested={nearby === "1"} />;
+  const { nearby, spotId } = useLocalSearchParams<{ nearby?: string; spotId?: string }>();
+  return <MapScreen isNearbyRequested={nearby === "1"} linkedSpotId={spotId} />;
 }

@@ -3,7 +3,7 @@ import type { Coordinates } from "@/domain/records/spot";
 import { findLastSpot, type SpotSummary } from "@/domain/spots/spot-summary";
 import type { MapCamera, MapPadding, MapViewport } from "@/lib/services/map-view.types";
 
-export const NEIGHBOURHOOD_ZOOM = 13.5;
+export const NEIGHBOURHOOD_ZOOM = 13;
 export const STREET_ZOOM = 15.5;
 
 const WORLD_CAMERA: MapCamera = { centre: { lat: 25, lng: 0 }, zoom: 1 };

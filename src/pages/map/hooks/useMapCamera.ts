@@ -16,7 +16,7 @@ type MapCameraOptions = {
   viewport: MapViewport | null;
 };
 
-type MapCameraControl = {
+export type MapCameraControl = {
   mapRef: RefObject<MapViewHandle | null>;
   initialCamera: MapCamera;
   /** Stops the camera from following the user, after they chose where to look. */

@@ -1,8 +1,6 @@
-import { openURL } from "expo-linking";
 import { Platform } from "react-native";
 import type { Coordinates } from "@/domain/records/spot";
-import { i18n } from "@/lib/i18n/i18n";
-import { showToast } from "@/shared/ui/toast-host/toast-store";
+import { openExternalUrl } from "@/shared/navigation/open-external-url";
 
 export type NamedLocation = Coordinates & { name: string };
 
@@ -15,10 +13,5 @@ const buildMapsUrl = ({ lat, lng, name }: NamedLocation): string => {
 };
 
 /** Shows `location` in the phone's own maps app. */
-export const openInMaps = async (location: NamedLocation): Promise<void> => {
-  try {
-    await openURL(buildMapsUrl(location));
-  } catch {
-    showToast({ message: i18n.t("map.noMapsApp") });
-  }
-};
+export const openInMaps = (location: NamedLocation): void =>
+  openExternalUrl(buildMapsUrl(location));

@@ -7,6 +7,7 @@ import { useSpotSummariesQuery } from "@/lib/spots/useSpotSummariesQuery";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { SpotForm } from "../components/spot-form/SpotForm";
 import { SpotSkeleton } from "../components/spot-skeleton/SpotSkeleton";
 import type { SpotFields } from "../form/spot-schema";
@@ -29,7 +30,14 @@ export const EditSpotScreen = ({ spotId }: { spotId: string }): ReactElement => 
   return (
     <Screen>
       {!spotQuery.data && <ScreenHeader title={t("spots.detail.edit")} exitType="close" />}
-      <QueryContent query={spotQuery} skeleton={<SpotSkeleton />}>
+      <QueryContent
+        query={spotQuery}
+        skeleton={
+          <ScreenScroll>
+            <SpotSkeleton />
+          </ScreenScroll>
+        }
+      >
         {({ name, type, notes, lat, lng }) => (
           <SpotForm
             title={t("spots.detail.edit")}

@@ -10,7 +10,13 @@ import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
 import { SpotList } from "../components/spot-list/SpotList";
 import { SpotMap } from "../components/spot-map/SpotMap";
 
-export const MapScreen = ({ isNearbyRequested }: { isNearbyRequested: boolean }): ReactElement => {
+type MapScreenProps = {
+  isNearbyRequested: boolean;
+  /** A spot that a link asks the map to show. */
+  linkedSpotId: string | undefined;
+};
+
+export const MapScreen = ({ isNearbyRequested, linkedSpotId }: MapScreenProps): ReactElement => {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const spotsQuery = useSpotSummariesQuery();
@@ -21,12 +27,12 @@ export const MapScreen = ({ isNearbyRequested }: { isNearbyRequested: boolean })
   const showMap = (): void => setIsListRequested(false);
   useAndroidBack(showMap, isFocused && isOnline && isListRequested);
 
-  // A link to Nearby must show the map even if the list was left open.
+  // A link to Nearby or to a spot must show the map even if the list was left open.
   useEffect(() => {
-    if (isNearbyRequested) {
+    if (isNearbyRequested || linkedSpotId !== undefined) {
       setIsListRequested(false);
     }
-  }, [isNearbyRequested]);
+  }, [isNearbyRequested, linkedSpotId]);
 
   return (
     <Screen>
@@ -38,6 +44,7 @@ export const MapScreen = ({ isNearbyRequested }: { isNearbyRequested: boolean })
             <SpotMap
               spots={spots}
               isNearbyRequested={isNearbyRequested}
+              linkedSpotId={linkedSpotId}
               viewport={viewport}
               onViewportChange={setViewport}
               onShowList={() => setIsListRequested(true)}

@@ -35,6 +35,16 @@ it("saves a spot under a moved pin while location is denied", async () => {
   expect(await device.store.read(listSpots)).toMatchObject([{ lat: 41.14, lng: -8.61 }]);
 });
 
+it("opens the new spot's sheet on the map", async () => {
+  await renderMapApp("/map");
+  await pressButton("Add a spot");
+  await pressButton("Use this position");
+
+  await saveSpotNamed("Tram stop");
+
+  expect(await screen.findByRole("heading", { name: "Tram stop" })).toBeOnTheScreen();
+});
+
 it("refuses a pin on a map that is zoomed far out", async () => {
   await renderMapApp("/spots/new?lat=25&lng=0&zoom=1");
 

@@ -76,6 +76,18 @@ it("saves a moved pin", async () => {
   expect(await device.store.read(listSpots)).toMatchObject([{ lat: 38.701, lng: -9.151 }]);
 });
 
+it("shows the spot on the map", async () => {
+  const { services } = await renderMapApp("/map", { spots: [{ ...SPOT, lat: 41.14, lng: -8.61 }] });
+  await pressButton("My spots");
+  await pressButton(/Harbour wall/);
+  await pressButton("More options");
+
+  await pressButton("Show on my map");
+
+  await screen.findByRole("button", { name: "View spot" });
+  expect(services.map.cameraMoves.at(-1)?.centre).toEqual({ lat: 41.14, lng: -8.61 });
+});
+
 it("keeps the spot when its deletion is cancelled", async () => {
   const { store } = await renderMapApp(SPOT_URL, { spots: [SPOT] });
   await pressButton("More options");

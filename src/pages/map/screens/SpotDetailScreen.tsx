@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import MapIcon from "lucide-react-native/icons/map";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -9,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { deleteSpot } from "@/lib/database/repositories/spot-repository";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
+import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { useStartSession } from "@/shared/hooks/useStartSession";
 import { navigateBack } from "@/shared/navigation/navigate-back";
 import { Button } from "@/shared/ui/button/Button";
@@ -18,6 +20,7 @@ import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { showToast } from "@/shared/ui/toast-host/toast-store";
 import { SpotSkeleton } from "../components/spot-skeleton/SpotSkeleton";
 import { SpotTimeline } from "../components/spot-timeline/SpotTimeline";
@@ -31,7 +34,13 @@ export const SpotDetailScreen = ({ spotId }: { spotId: string }): ReactElement =
   const requestConfirmation = useConfirmation();
   const deleteMutation = useLocalMutation(deleteSpot);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isOnline = useIsOnline();
   const history = historyQuery.data;
+  const showOnMapItem = {
+    label: t("spots.detail.showOnMap"),
+    icon: MapIcon,
+    onPress: (): void => router.dismissTo({ pathname: "/map", params: { spotId } }),
+  };
 
   const confirmDeletion = async ({ spot, visits }: SpotHistory): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -63,7 +72,14 @@ export const SpotDetailScreen = ({ spotId }: { spotId: string }): ReactElement =
       </ScreenHeader>
       {/* A spot that was just deleted must not show as "not found" while the screen closes. */}
       {!deleteMutation.isSuccess && (
-        <QueryContent query={historyQuery} skeleton={<SpotSkeleton />}>
+        <QueryContent
+          query={historyQuery}
+          skeleton={
+            <ScreenScroll>
+              <SpotSkeleton />
+            </ScreenScroll>
+          }
+        >
           {(loadedHistory) => (
             <>
               <SpotTimeline {...loadedHistory} />
@@ -88,6 +104,7 @@ export const SpotDetailScreen = ({ spotId }: { spotId: string }): ReactElement =
               icon: Pencil,
               onPress: () => router.navigate(`/spots/${spotId}/edit`),
             },
+            ...(isOnline ? [showOnMapItem] : []),
             {
               label: t("map.openInMaps"),
               icon: ExternalLink,

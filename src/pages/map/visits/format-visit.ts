@@ -1,6 +1,5 @@
 import { daysInYear, monthsInYear } from "date-fns/constants";
 import type { Session } from "@/domain/records/session";
-import type { LocalDate } from "@/domain/records/synced-record";
 import type { ComparisonSide, VisitPair } from "@/domain/spots/spot-visits";
 import { countDaysBetween, getSessionDate } from "@/domain/time/local-date";
 import { formatDate } from "@/lib/i18n/format-date";
@@ -9,12 +8,6 @@ import { i18n } from "@/lib/i18n/i18n";
 
 // A larger unit is used from two of it, so that rounding never hides much.
 const MIN_UNIT_COUNT = 2;
-
-/** "11 Jun", with the year when it is not that of `today`. */
-export const formatVisitDate = (session: Session, today: LocalDate): string => {
-  const date = getSessionDate(session);
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "dayMonth" : "dayMonthYear");
-};
 
 /** "9 months apart" */
 export const formatVisitInterval = ({ earlier, later }: VisitPair): string => {

@@ -19,7 +19,6 @@ export const map = {
   atPosition: "you are here",
   walkingTime: "about {{minutes}} min walk",
   openInMaps: "Open in Maps",
-  noMapsApp: "No maps app was found on this phone.",
   markers: {
     spot: "{{name}}, {{visits}}",
     cluster: "{{spotCount}} spots",

@@ -44,6 +44,7 @@ export const spots = {
     title: "Spot",
     open: "View spot",
     edit: "Edit spot",
+    showOnMap: "Show on my map",
     timeline: "Timeline",
     noVisits: {
       title: "No visits yet",

@@ -3,11 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COMPARISON_SIDES, type VisitPair } from "@/domain/spots/spot-visits";
+import { getSessionDate } from "@/domain/time/local-date";
+import { formatShortDate } from "@/lib/i18n/format-session-date";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { useToday } from "@/shared/hooks/useToday";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
-import { formatArtworkLabel, formatVisitDate } from "../../visits/format-visit";
+import { formatArtworkLabel } from "../../visits/format-visit";
 
 const MIN_ASPECT_RATIO = 0.7;
 const MAX_ASPECT_RATIO = 2;
@@ -37,7 +39,7 @@ export const ArtworkPair = ({ pair }: { pair: VisitPair }): ReactElement => {
             <Text aria-hidden variant="metadata" color="textSecondary">
               {t("spots.comparison.caption", {
                 side: t(`spots.comparison.sides.${side}`),
-                date: formatVisitDate(session, today),
+                date: formatShortDate(getSessionDate(session), today),
               })}
             </Text>
           </View>

@@ -17,6 +17,7 @@ type MapOverlayProps = {
   /** The top edge of the open sheet, or null when none is open. */
   sheetPosition: SharedValue<number> | null;
   hasSelection: boolean;
+  hasStartButton: boolean;
   onSearchArea: (() => void) | null;
   /** The toolbar. */
   children: ReactNode;
@@ -27,6 +28,7 @@ export const MapOverlay = ({
   baseMap,
   sheetPosition,
   hasSelection,
+  hasStartButton,
   onSearchArea,
   children,
 }: MapOverlayProps): ReactElement => {
@@ -56,7 +58,7 @@ export const MapOverlay = ({
               )}
               <LocationNotice />
               <BaseMapNotice baseMap={baseMap} />
-              <StartSessionButton />
+              {hasStartButton && <StartSessionButton />}
             </>
           )}
         </View>

@@ -5,15 +5,14 @@ import LocateOff from "lucide-react-native/icons/locate-off";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Coordinates } from "@/domain/records/spot";
 import { usePosition } from "@/lib/location/usePosition";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { SPACING } from "@/theme/layout.constant";
 import { useLocateUser } from "../../hooks/useLocateUser";
-
-const MIN_WIDTH_WITH_CHIP_ICONS = 360;
+import { useWindowClass } from "../../hooks/useWindowClass";
 
 type MapToolbarProps = {
   isNearbyOpen: boolean;
@@ -33,10 +32,9 @@ export const MapToolbar = ({
   onLocate,
 }: MapToolbarProps): ReactElement => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowClass();
   const { status } = usePosition();
   const locateUser = useLocateUser();
-  const hasChipIcons = width / fontScale >= MIN_WIDTH_WITH_CHIP_ICONS;
 
   const handleLocate = async (): Promise<void> => {
     const position = await locateUser();
@@ -50,13 +48,13 @@ export const MapToolbar = ({
       <View style={styles.chips}>
         <Chip
           label={t("spots.list.title")}
-          icon={hasChipIcons ? List : undefined}
+          icon={isNarrow ? undefined : List}
           onPress={onShowList}
         />
         <Chip
           role="checkbox"
           label={t(hasNearbyFailed ? "map.nearby.offline" : "map.nearby.toggle")}
-          icon={hasChipIcons ? Compass : undefined}
+          icon={isNarrow ? undefined : Compass}
           isSelected={isNearbyOpen}
           isDisabled={status === "denied"}
           onPress={onToggleNearby}

@@ -42,7 +42,7 @@ export const NearbyHandle = (): ReactElement => {
           </View>
         )}
       </View>
-      <ChipGroup>
+      <ChipGroup isScrollable>
         {PLACE_FILTERS.map((placeType) => (
           <Chip
             key={placeType ?? "all"}

@@ -4,6 +4,25 @@ import { CHAPEL_GREEN, PALACE_PARK } from "@test/fakes/FakePlacesApi";
 import { advanceTime, pressButton, pressControl } from "@test/render-app";
 import { panMap, renderMapApp } from "@test/render-map";
 import { screen } from "@testing-library/react-native";
+import type { ComponentType, ReactNode } from "react";
+
+// The library's mock leaves out the handle, which holds this sheet's title and filters.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+  default: ({
+    handleComponent: Handle,
+    children,
+  }: {
+    handleComponent: ComponentType;
+    children: ReactNode;
+  }) => (
+    <>
+      <Handle />
+      {children}
+    </>
+  ),
+}));
 
 const NEARBY_URL = "/map?nearby=1";
 

@@ -30,9 +30,19 @@ export const NearbySheet = ({
 }: NearbySheetProps): ReactElement => {
   const { position } = usePosition();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const selectedRowYRef = useRef<number | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   // The list always has the expanded height, so its end is below the screen while collapsed.
   const hiddenHeight = isExpanded ? 0 : maxSheetHeight - nearbySheetHeight;
+
+  // The list can scroll only once the sheet has opened and given it a height.
+  const handleSnap = (snapIndex: number): void => {
+    setIsExpanded(snapIndex > 0);
+    if (selectedRowYRef.current !== null) {
+      scrollRef.current?.scrollTo({ y: selectedRowYRef.current });
+      selectedRowYRef.current = null;
+    }
+  };
 
   return (
     <NearbySearchContext value={search}>
@@ -42,8 +52,10 @@ export const NearbySheet = ({
         // Lets the list scroll while the sheet is collapsed and its pins are in view.
         enableContentPanningGesture={false}
         handleComponent={NearbyHandle}
+        // Leaves horizontal drags on the handle to its row of filters.
+        activeOffsetY={[-SPACING.sm, SPACING.sm]}
         animatedPosition={sheetPosition}
-        onChange={(snapIndex) => setIsExpanded(snapIndex > 0)}
+        onChange={handleSnap}
       >
         <BottomSheetScrollView
           ref={scrollRef}
@@ -55,7 +67,7 @@ export const NearbySheet = ({
               key={place.id}
               onLayout={({ nativeEvent }) => {
                 if (place.id === selectedPlaceId) {
-                  scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+                  selectedRowYRef.current = nativeEvent.layout.y;
                 }
               }}
             >

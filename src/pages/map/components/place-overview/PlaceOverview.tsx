@@ -9,9 +9,8 @@ import { useStartSession } from "@/shared/hooks/useStartSession";
 import { Text } from "@/shared/ui/text/Text";
 import { showToast } from "@/shared/ui/toast-host/toast-store";
 import { useCreateSpot } from "../../hooks/useCreateSpot";
-import { LightCard } from "../light-card/LightCard";
 import { LocationTitle } from "../location-title/LocationTitle";
-import { OverviewActions } from "../overview-actions/OverviewActions";
+import { OverviewBody } from "../overview-body/OverviewBody";
 import { OverviewHeader } from "../overview-header/OverviewHeader";
 
 type PlaceOverviewProps = { place: Place; onSaved: (spotId: string) => void; onClose: () => void };
@@ -53,8 +52,8 @@ export const PlaceOverview = ({ place, onSaved, onClose }: PlaceOverviewProps): 
       <OverviewHeader onClose={onClose}>
         <LocationTitle location={place} />
       </OverviewHeader>
-      <LightCard coordinates={place} />
-      <OverviewActions
+
+      <OverviewBody
         location={place}
         action={{ label: t("map.place.save"), icon: BookmarkPlus, onPress: savePlace }}
         onStartSession={startSessionAtPlace}

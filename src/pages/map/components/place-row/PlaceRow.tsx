@@ -41,7 +41,7 @@ export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps
 
   return (
     <Touchable
-      aria-selected={isSelected}
+      aria-selected={isSelected || undefined}
       onPress={() => onPress()}
       style={[styles.row, isSelected && styles.selectedRow]}
     >

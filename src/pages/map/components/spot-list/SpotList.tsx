@@ -21,6 +21,7 @@ import { useAddSpot } from "@/shared/hooks/useAddSpot";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Banner } from "@/shared/ui/banner/Banner";
 import { Button } from "@/shared/ui/button/Button";
+import { Card } from "@/shared/ui/card/Card";
 import { Divider } from "@/shared/ui/divider/Divider";
 import { EaselIllustration } from "@/shared/ui/easel-illustration/EaselIllustration";
 import { EmptyState } from "@/shared/ui/empty-state/EmptyState";
@@ -50,12 +51,12 @@ export const SpotList = ({ spots, onShowMap }: SpotListProps): ReactElement => {
         title={t("map.baseMap.offline.title")}
         message={t("map.baseMap.offline.message")}
       />
-      <View style={styles.nearbyNotice}>
+      <Card style={styles.nearbyNotice}>
         <Icon icon={Compass} size={16} color="textSecondary" />
         <Text variant="caption" color="textSecondary" style={styles.nearbyLabel}>
           {t("map.nearby.offline")}
         </Text>
-      </View>
+      </Card>
     </View>
   );
 
@@ -115,7 +116,14 @@ export const SpotList = ({ spots, onShowMap }: SpotListProps): ReactElement => {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: START_BUTTON_CLEARANCE },
   offlineNotice: { gap: SPACING.md, paddingBottom: SPACING.xs },
-  nearbyNotice: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  nearbyLabel: { flex: 1 },
+  nearbyNotice: {
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    backgroundColor: "transparent",
+  },
+  nearbyLabel: { flexShrink: 1 },
   emptyState: { paddingTop: SPACING.xxl },
 });

@@ -4,35 +4,31 @@ import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { calculateBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/records/spot";
-import type { SpotCluster } from "@/domain/spots/spot-clusters";
 import type { SpotSummary } from "@/domain/spots/spot-summary";
-import type { Place } from "@/lib/api/generated/types.gen";
 import { usePosition } from "@/lib/location/usePosition";
 import type { MapViewport } from "@/lib/services/map-view.types";
 import { useServices } from "@/lib/services/ServicesContext";
 import { useAddSpot } from "@/shared/hooks/useAddSpot";
-import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
 import { buildCamera, getVisibleCentre, NEIGHBOURHOOD_ZOOM } from "../../camera/camera";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { useMapCamera } from "../../hooks/useMapCamera";
 import { useMapLayout } from "../../hooks/useMapLayout";
+import { useMapSelection } from "../../hooks/useMapSelection";
 import { useNearbySearch } from "../../hooks/useNearbySearch";
 import { useSpotIndex } from "../../hooks/useSpotIndex";
 import { listMapMarkers } from "../../markers/list-map-markers";
 import { MapOverlay } from "../map-overlay/MapOverlay";
 import { MapToolbar } from "../map-toolbar/MapToolbar";
 import { NearbySheet } from "../nearby-sheet/NearbySheet";
-import { type MapSelection, SelectionSheet } from "../selection-sheet/SelectionSheet";
+import { SelectionSheet } from "../selection-sheet/SelectionSheet";
 
 // Framing every result would shrink a dense city centre until its pins overlap.
 const FRAMED_PLACE_COUNT = 6;
-const MAX_EXPANSION_ZOOM = 18;
-// A camera that stopped a fraction short of the expansion zoom would leave the cluster whole.
-const EXPANSION_ZOOM_MARGIN = 0.3;
 
 type SpotMapProps = {
   spots: SpotSummary[];
   isNearbyRequested: boolean;
+  linkedSpotId: string | undefined;
   viewport: MapViewport | null;
   onViewportChange: (viewport: MapViewport) => void;
   onShowList: () => void;
@@ -41,6 +37,7 @@ type SpotMapProps = {
 export const SpotMap = ({
   spots,
   isNearbyRequested,
+  linkedSpotId,
   viewport,
   onViewportChange,
   onShowList,
@@ -58,16 +55,15 @@ export const SpotMap = ({
   const baseMap = useBaseMap(viewport);
   const spotIndex = useSpotIndex(spots);
   const sheetPosition = useSharedValue(layout.mapHeight);
-  const [selection, setSelection] = useState<MapSelection | null>(null);
-  // Outlives the place's sheet, so its pin and its row stay marked.
-  const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const [hasPanned, setHasPanned] = useState(false);
 
   const isNearbyOpen = isNearbyRequested && status !== "denied";
   const { zoom } = viewport ?? initialCamera;
+  const { selection, selectedPlaceId, setSelection, selectPlace, selectCluster, revealSpot } =
+    useMapSelection({ spotIndex, zoom, layout, linkedSpotId, moveCamera });
   const padding = isNearbyOpen ? layout.nearbyPadding : undefined;
   const visibleCentre = viewport
-    ? getVisibleCentre(viewport, layout.mapHeight, selection ? layout.detailPadding : padding)
+    ? getVisibleCentre(viewport, layout.mapHeight, selection ? layout.placePadding : padding)
     : initialCamera.centre;
 
   const nearby = useNearbySearch({
@@ -89,32 +85,15 @@ export const SpotMap = ({
     },
   });
 
-  const clearSelection = (): void => setSelection(null);
-  useAndroidBack(clearSelection, isFocused && selection !== null);
-
-  const selectPlace = (place: Place): void => {
-    setSelection({ type: "place", place });
-    setSelectedPlaceId(place.id);
-    moveCamera(place, Math.max(zoom, NEIGHBOURHOOD_ZOOM), layout.detailPadding);
-  };
-
-  const selectCluster = ({ clusterId, coordinates, leadSpot }: SpotCluster): void => {
-    if (clusterId === null) {
-      setSelection({ type: "spot", spotId: leadSpot.id, isJustSaved: false });
-      moveCamera(coordinates, zoom, layout.detailPadding);
-      return;
-    }
-    const expansionZoom = spotIndex.getExpansionZoom(clusterId);
-    if (expansionZoom > MAX_EXPANSION_ZOOM) {
-      setSelection({ type: "cluster", spots: spotIndex.listClusterSpots(clusterId) });
-    } else {
-      clearSelection();
-      moveCamera(coordinates, expansionZoom + EXPANSION_ZOOM_MARGIN, padding);
+  const addSpotAtCentre = async (): Promise<void> => {
+    const spotId = await addSpot(buildCamera(visibleCentre, zoom));
+    if (spotId !== null) {
+      await revealSpot(spotId, { isJustSaved: true });
     }
   };
 
   const searchAround = (areaCentre: Coordinates | null): void => {
-    clearSelection();
+    setSelection(null);
     setHasPanned(false);
     nearby.setAreaCentre(areaCentre);
   };
@@ -132,7 +111,7 @@ export const SpotMap = ({
           places: nearby.places ?? [],
           selectedSpotId: selection?.type === "spot" ? selection.spotId : null,
           selectedPlaceId,
-          onPressCluster: selectCluster,
+          onPressCluster: (cluster) => selectCluster(cluster, padding),
           onPressPlace: selectPlace,
         })}
         onViewportChange={(nextViewport, isUserGesture) => {
@@ -142,12 +121,13 @@ export const SpotMap = ({
             setHasPanned(true);
           }
         }}
-        onPress={clearSelection}
+        onPress={() => setSelection(null)}
       />
       <MapOverlay
         baseMap={baseMap}
         sheetPosition={isNearbyOpen || selection ? sheetPosition : null}
         hasSelection={selection !== null}
+        hasStartButton={!isNearbyOpen || layout.canShowStartWithNearby}
         onSearchArea={isNearbyOpen && hasPanned ? () => searchAround(visibleCentre) : null}
       >
         <MapToolbar
@@ -158,7 +138,7 @@ export const SpotMap = ({
             searchAround(null);
             router.setParams({ nearby: isNearbyOpen ? "0" : "1" });
           }}
-          onAddSpot={() => addSpot(buildCamera(visibleCentre, zoom))}
+          onAddSpot={addSpotAtCentre}
           onLocate={(currentPosition) => {
             searchAround(null);
             moveCamera(currentPosition, Math.max(zoom, NEIGHBOURHOOD_ZOOM), padding);

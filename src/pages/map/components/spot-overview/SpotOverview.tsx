@@ -6,16 +6,13 @@ import { useTranslation } from "react-i18next";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { useStartSession } from "@/shared/hooks/useStartSession";
 import { Banner } from "@/shared/ui/banner/Banner";
-import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
 import { Text } from "@/shared/ui/text/Text";
 import { useSpotHistoryQuery } from "../../hooks/useSpotHistoryQuery";
-import { LightCard } from "../light-card/LightCard";
 import { LocationTitle } from "../location-title/LocationTitle";
-import { OverviewActions } from "../overview-actions/OverviewActions";
+import { OverviewBody } from "../overview-body/OverviewBody";
 import { OverviewHeader } from "../overview-header/OverviewHeader";
+import { SpotSkeleton } from "../spot-skeleton/SpotSkeleton";
 import { SpotStats } from "../spot-stats/SpotStats";
-
-const SKELETON_HEIGHT = 400;
 
 type SpotOverviewProps = { spotId: string; isJustSaved: boolean; onClose: () => void };
 
@@ -40,7 +37,7 @@ export const SpotOverview = ({
     return null;
   }
   return (
-    <QueryContent query={historyQuery} skeleton={<Skeleton height={SKELETON_HEIGHT} />}>
+    <QueryContent query={historyQuery} skeleton={<SpotSkeleton />}>
       {({ spot, visits }) => (
         <>
           <OverviewHeader onClose={onClose}>
@@ -56,8 +53,8 @@ export const SpotOverview = ({
           ) : (
             <SpotStats visits={visits} />
           )}
-          <LightCard coordinates={spot} />
-          <OverviewActions
+
+          <OverviewBody
             location={spot}
             action={{
               label: t("spots.detail.open"),

@@ -59,7 +59,7 @@ export const SpotPin = ({ spot, isSelected = false }: SpotPinProps): ReactElemen
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    // The padding holds the badge, because a native marker clips what overflows it.
+    // The padding holds the badge and enlarges the touch target of the smallest pin.
     pin: { alignItems: "center", paddingTop: BADGE_SIZE / 2, paddingHorizontal: BADGE_SIZE / 2 },
     frame: {
       padding: 1,

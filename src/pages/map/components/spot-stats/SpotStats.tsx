@@ -2,11 +2,12 @@ import { minutesInHour } from "date-fns/constants";
 import sumBy from "lodash/sumBy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { getSessionDate } from "@/domain/time/local-date";
 import { formatDuration, formatMinutes, formatNumber } from "@/lib/i18n/format-number";
+import { formatShortDate } from "@/lib/i18n/format-session-date";
 import { useToday } from "@/shared/hooks/useToday";
 import { StatRow } from "@/shared/ui/stat-row/StatRow";
 import type { SpotHistory } from "../../hooks/useSpotHistoryQuery";
-import { formatVisitDate } from "../../visits/format-visit";
 
 const MAX_UNROUNDED_MINUTES = 120;
 
@@ -28,7 +29,9 @@ export const SpotStats = ({ visits }: Pick<SpotHistory, "visits">): ReactElement
           label: t("spots.stats.visits", { count: visits.length }),
         },
         {
-          value: lastVisit ? formatVisitDate(lastVisit.session, today) : t("spots.stats.none"),
+          value: lastVisit
+            ? formatShortDate(getSessionDate(lastVisit.session), today)
+            : t("spots.stats.none"),
           label: t("spots.stats.lastVisit"),
         },
         { value: timeSpent, label: t("spots.stats.timeSpent") },

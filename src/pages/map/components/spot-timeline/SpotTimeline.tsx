@@ -24,7 +24,7 @@ export const SpotTimeline = ({ spot, visits }: SpotHistory): ReactElement => {
     <FlashList
       data={visits}
       keyExtractor={({ session }) => session.id}
-      renderItem={({ item }) => <SessionRow preview={item} />}
+      renderItem={({ item }) => <SessionRow preview={item} isInTimeline />}
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
