@@ -6,9 +6,12 @@ import { formatColorName } from "@/lib/i18n/format-color";
 import { PaletteStrip } from "@/shared/components/palette-strip/PaletteStrip";
 import { PhotoGallery } from "@/shared/components/photo-gallery/PhotoGallery";
 import { SessionCover } from "@/shared/components/session-cover/SessionCover";
+import { navigateBack } from "@/shared/navigation/navigate-back";
+import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { Text } from "@/shared/ui/text/Text";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
+import { useDeleteSession } from "../../hooks/useDeleteSession";
 import { SessionHeading } from "../session-heading/SessionHeading";
 import { SessionStats } from "../session-stats/SessionStats";
 import { SessionTags } from "../session-tags/SessionTags";
@@ -16,6 +19,7 @@ import { SessionTags } from "../session-tags/SessionTags";
 export const SessionDetail = ({ preview }: { preview: SessionPreview }): ReactElement => {
   const { t } = useTranslation();
   const { session } = preview;
+  const requestDelete = useDeleteSession(session.id, navigateBack);
   const colorNames = session.palette.map(formatColorName).join(", ");
 
   return (
@@ -33,6 +37,12 @@ export const SessionDetail = ({ preview }: { preview: SessionPreview }): ReactEl
       )}
       <SessionTags session={session} />
       {session.notes !== "" && <Text selectable>{session.notes}</Text>}
+      <LinkButton
+        label={t("sessions.delete.action")}
+        color="error"
+        onPress={requestDelete}
+        style={styles.deleteButton}
+      />
     </ScreenScroll>
   );
 };
@@ -41,4 +51,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md },
   cover: { height: 160, marginHorizontal: SCREEN_GUTTER },
   palette: { height: 36 },
+  deleteButton: { alignSelf: "center", marginTop: "auto" },
 });

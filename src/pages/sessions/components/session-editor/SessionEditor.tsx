@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,10 +10,11 @@ import { playHaptic } from "@/lib/haptics/play-haptic";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
 import { navigateBack } from "@/shared/navigation/navigate-back";
+import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
 import type { EditableFields } from "../../form/session-schema";
 import { useSessionForm } from "../../form/useSessionForm";
-import { DeleteSessionButton } from "../delete-session-button/DeleteSessionButton";
+import { useDeleteSession } from "../../hooks/useDeleteSession";
 import { SessionForm } from "../session-form/SessionForm";
 
 // The form and, beneath it, the deleted session's detail screen.
@@ -33,15 +35,19 @@ export const SessionEditor = ({ session }: { session: Session }): ReactElement =
     navigateBack();
   };
 
-  const closeAfterDelete = (): void => {
+  const requestDelete = useDeleteSession(session.id, () => {
     releaseGuard();
     router.dismiss(DELETED_SESSION_SCREEN_COUNT);
-  };
+  });
 
   return (
     <>
       <ScreenHeader title={t("sessions.form.title")} exitType="close">
-        <DeleteSessionButton sessionId={session.id} onDeleted={closeAfterDelete} />
+        <IconButton
+          icon={Trash}
+          accessibilityLabel={t("sessions.delete.action")}
+          onPress={requestDelete}
+        />
       </ScreenHeader>
       <SessionForm
         sessionId={session.id}

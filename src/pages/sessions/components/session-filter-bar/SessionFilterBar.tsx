@@ -25,11 +25,13 @@ type SessionFilterBarProps = { filter: SessionFilter; onChange: (filter: Session
 export const SessionFilterBar = ({ filter, onChange }: SessionFilterBarProps): ReactElement => {
   const { t } = useTranslation();
   const { media: userMedia } = useProfile();
-  const { data: spots = [] } = useSpotListQuery();
+  const { data: spots } = useSpotListQuery();
   const [openFilterName, setOpenFilterName] = useState<(typeof FILTER_NAMES)[number]>();
   const closeSheet = (): void => setOpenFilterName(undefined);
 
-  const spotName = spots.find(({ id }) => id === filter.spotId)?.name ?? t("common.noSpot");
+  const spotName =
+    spots?.find(({ id }) => id === filter.spotId)?.name ??
+    t(spots ? "common.noSpot" : "common.loading");
   const valueLabels = {
     medium: filter.medium && t(`common.media.${filter.medium}`),
     spot: filter.spotId && spotName,
@@ -97,7 +99,7 @@ export const SessionFilterBar = ({ filter, onChange }: SessionFilterBarProps): R
           title={t("sessions.list.filters.spot.label")}
           options={[
             { value: null, label: t("sessions.list.filters.spot.all") },
-            ...spots.map(({ id, name }) => ({ value: id, label: name })),
+            ...(spots ?? []).map(({ id, name }) => ({ value: id, label: name })),
           ]}
           selectedValue={filter.spotId}
           onSelect={(spotId) => onChange({ ...filter, spotId })}

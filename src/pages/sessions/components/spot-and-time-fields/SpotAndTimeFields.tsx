@@ -9,10 +9,11 @@ import { useTranslation } from "react-i18next";
 import { SESSION_SETTINGS } from "@/domain/records/session";
 import { calculateDurationMin } from "@/domain/sessions/session-times";
 import { getSessionDate } from "@/domain/time/local-date";
-import { formatDate } from "@/lib/i18n/format-date";
 import { formatMinutes } from "@/lib/i18n/format-number";
+import { formatShortDate } from "@/lib/i18n/format-session-date";
 import { useSpotQuery } from "@/lib/spots/useSpotQuery";
 import { SpotPickerSheet } from "@/shared/components/spot-picker-sheet/SpotPickerSheet";
+import { useToday } from "@/shared/hooks/useToday";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { ChipGroup } from "@/shared/ui/chip-group/ChipGroup";
 import { FieldError } from "@/shared/ui/field-error/FieldError";
@@ -31,6 +32,7 @@ export const SpotAndTimeFields = ({
   onEditTimes,
 }: SpotAndTimeFieldsProps): ReactElement => {
   const { t } = useTranslation();
+  const today = useToday();
   const { field: settingField } = useController({ control, name: "setting" });
   const { field: timesField, fieldState: timesState } = useController({ control, name: "times" });
   const { field: spotField } = useController({ control, name: "spotId" });
@@ -55,12 +57,12 @@ export const SpotAndTimeFields = ({
       <ListGroup>
         <LinkRow
           icon={MapPin}
-          label={spot?.name ?? t("common.noSpot")}
+          label={spot?.name ?? t(spot === null ? "common.noSpot" : "common.loading")}
           onPress={() => setIsSpotPickerOpen(true)}
         />
         <LinkRow
           icon={Clock}
-          label={`${formatDate(getSessionDate(times), "dayMonth")}, ${formatTimeRange(times)}`}
+          label={`${formatShortDate(getSessionDate(times), today)}, ${formatTimeRange(times)}`}
           value={timesState.invalid ? undefined : formatMinutes(calculateDurationMin(times))}
           isDestructive={timesState.invalid}
           onPress={onEditTimes}

@@ -21,12 +21,15 @@ const SAMPLED_SESSION_COUNT = 100;
 export const ThemesField = ({ control }: SessionFieldProps): ReactElement => {
   const { t } = useTranslation();
   const { field } = useController({ control, name: "themes" });
-  const { data: usedThemes = [] } = useUsedThemesQuery(SAMPLED_SESSION_COUNT);
+  const { data: usedThemes } = useUsedThemesQuery(SAMPLED_SESSION_COUNT);
   // A deselected theme keeps its chip, so that a mistaken press loses no typed text.
-  const [sessionThemes, setSessionThemes] = useState(field.value);
+  const [initialThemes] = useState(field.value);
+  const [typedThemes, setTypedThemes] = useState<string[]>([]);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const defaultThemes = t("sessions.themes.suggestions", { returnObjects: true });
-  const suggestedThemes = uniq([...usedThemes, ...defaultThemes]).slice(0, SUGGESTED_THEME_COUNT);
+  const suggestedThemes = usedThemes
+    ? uniq([...usedThemes, ...defaultThemes]).slice(0, SUGGESTED_THEME_COUNT)
+    : [];
 
   const toggleTheme = (theme: string): void => {
     const themes = xor(field.value, [theme]);
@@ -40,22 +43,24 @@ export const ThemesField = ({ control }: SessionFieldProps): ReactElement => {
 
   const applyTypedThemes = (themes: string[]): void => {
     field.onChange(themes);
-    setSessionThemes([...sessionThemes, ...themes]);
+    setTypedThemes([...typedThemes, ...themes]);
     setIsDialogOpen(false);
   };
 
   return (
     <Section title={t("sessions.themes.title")}>
       <ChipGroup>
-        {uniq([...suggestedThemes, ...sessionThemes, ...field.value]).map((theme) => (
-          <Chip
-            key={theme}
-            role="checkbox"
-            label={theme}
-            isSelected={field.value.includes(theme)}
-            onPress={() => toggleTheme(theme)}
-          />
-        ))}
+        {uniq([...initialThemes, ...suggestedThemes, ...typedThemes, ...field.value]).map(
+          (theme) => (
+            <Chip
+              key={theme}
+              role="checkbox"
+              label={theme}
+              isSelected={field.value.includes(theme)}
+              onPress={() => toggleTheme(theme)}
+            />
+          ),
+        )}
         <Chip
           icon={Plus}
           label={t("sessions.themes.add")}
