@@ -64,6 +64,7 @@ export const photos = {
     hint: "Drag the corners to the edges of your work.",
     replacesOriginal: "Saving replaces the original photo.",
     size: "{{width}} × {{height}} px",
+    image: "Photo to crop",
     rotate: "Rotate",
     reset: "Reset",
     save: "Save photo",

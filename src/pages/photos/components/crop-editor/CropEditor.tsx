@@ -46,6 +46,7 @@ export const CropEditor = ({ source }: { source: CropSource }): ReactElement => 
               <PhotoImage
                 photo={photo}
                 size="full"
+                accessibilityLabel={t("photos.crop.image")}
                 style={{
                   ...getRotatedSize(size, edit.rotationDegrees),
                   position: "absolute",
