@@ -1,6 +1,6 @@
 import { toByteArray } from "base64-js";
 import { decode } from "jpeg-js";
-import { type Bitmap, getPixelColor } from "@/domain/palette/bitmap";
+import { type Bitmap, getMeanColor, samplePixels } from "@/domain/palette/bitmap";
 import { getSquareAround, type Point, type Size } from "@/domain/photos/image-geometry";
 import type { ImageService, JpegOptions } from "@/lib/services/image.types";
 
@@ -30,5 +30,6 @@ export const readColorAt = async (
 ): Promise<string> => {
   const edgePx = Math.ceil(Math.max(file.width, file.height) * SAMPLE_FRACTION_OF_LONG_EDGE);
   const crop = getSquareAround(point, edgePx, file);
-  return getPixelColor(await readBitmap(images, file.uri, { crop, maxEdgePx: 1 }), { x: 0, y: 0 });
+  const sample = await readBitmap(images, file.uri, { crop, maxEdgePx: edgePx });
+  return getMeanColor(samplePixels(sample, 1));
 };

@@ -40,7 +40,7 @@ export const importPhotos = async (
       addedImages.push(pickedImage);
     } catch (error) {
       const reason = error instanceof UnreadableImageError ? "unreadable" : "storage";
-      failures.push({ reason, imageNumber, fileName: null });
+      failures.push({ reason, imageNumber, fileName: pickedImage.fileName });
     }
   }
 

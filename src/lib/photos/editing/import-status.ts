@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 export type ImportFailure = {
   reason: "unreadable" | "storage";
-  /** The image's position in the selection, from 1. */
+  /** The image's one-based index in the selection. */
   imageNumber: number;
   fileName: string | null;
 };
