@@ -14,6 +14,7 @@ import { formatColorName } from "@/lib/i18n/format-color";
 import { ColorGrid } from "@/shared/components/color-grid/ColorGrid";
 import { EyedropperPanel } from "@/shared/components/eyedropper-panel/EyedropperPanel";
 import { PaletteSlots } from "@/shared/components/palette-slots/PaletteSlots";
+import { useConfirmDiscard } from "@/shared/hooks/useConfirmDiscard";
 import { useSelectedPhoto } from "@/shared/hooks/useSelectedPhoto";
 import { useSuggestPalette } from "@/shared/hooks/useSuggestPalette";
 import { Button } from "@/shared/ui/button/Button";
@@ -21,7 +22,6 @@ import { Chip } from "@/shared/ui/chip/Chip";
 import { ChipGroup } from "@/shared/ui/chip-group/ChipGroup";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Overlay } from "@/shared/ui/overlay/Overlay";
-import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
@@ -47,7 +47,7 @@ export const PalettePicker = ({
 }: PalettePickerProps): ReactElement => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useConfirmDiscard();
   const { photo, selectIndex } = useSelectedPhoto(photos);
   const [palette, setPalette] = useState(initialPalette);
   const [source, setSource] = useState<(typeof COLOR_SOURCES)[number]>(photo ? "photo" : "grid");
@@ -69,16 +69,7 @@ export const PalettePicker = ({
   };
 
   const requestClose = async (): Promise<void> => {
-    const canClose =
-      isEqual(palette, initialPalette) ||
-      (await requestConfirmation({
-        title: t("common.discard.title"),
-        message: t("common.discard.message"),
-        confirmLabel: t("common.discard.confirm"),
-        cancelLabel: t("common.discard.cancel"),
-        isDestructive: true,
-      }));
-    if (canClose) {
+    if (isEqual(palette, initialPalette) || (await confirmDiscard())) {
       onClose();
     }
   };
