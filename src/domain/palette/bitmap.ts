@@ -5,21 +5,20 @@ import unzip from "lodash/unzip";
 import { getSquareAround, type Point, type Size } from "@/domain/photos/image-geometry";
 
 const BYTES_PER_PIXEL = 4;
-const RGB_CHANNEL_COUNT = 3;
 const MAX_CHANNEL_VALUE = 255;
 
 /** `data` holds RGBA pixels, row by row. */
 export type Bitmap = Size & { data: Uint8Array };
 
-/** Red, green and blue, each 0 to 255. */
-type Rgb = number[];
+/** Each channel is 0 to 255. */
+export type Rgb = [red: number, green: number, blue: number];
 
 const getPixel = ({ data }: Bitmap, pixelIndex: number): Rgb => {
-  const offset = pixelIndex * BYTES_PER_PIXEL;
-  return [...data.subarray(offset, offset + RGB_CHANNEL_COUNT)];
+  const [red = 0, green = 0, blue = 0] = data.subarray(pixelIndex * BYTES_PER_PIXEL);
+  return [red, green, blue];
 };
 
-const convertRgbToHex = ([red = 0, green = 0, blue = 0]: Rgb): string =>
+const convertRgbToHex = ([red = 0, green = 0, blue = 0]: number[]): string =>
   serializeHex({
     mode: "rgb",
     r: red / MAX_CHANNEL_VALUE,

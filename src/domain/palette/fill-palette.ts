@@ -2,11 +2,12 @@ import quantize from "@lokesh.dhakar/quantize";
 import type { Oklab } from "culori/fn";
 import groupBy from "lodash/groupBy";
 import maxBy from "lodash/maxBy";
+import minBy from "lodash/minBy";
 import { MAX_SWATCH_COUNT } from "@/domain/records/session";
-import { type Bitmap, getMeanColor, samplePixels } from "./bitmap";
+import { type Bitmap, getMeanColor, type Rgb, samplePixels } from "./bitmap";
 import { convertHexToOklab, getColorDistance } from "./color-distance";
 
-const PIXEL_STRIDE = 3;
+const PIXEL_STRIDE = 5;
 const CLUSTER_COUNT = 48;
 const MIN_AREA_FRACTION = 0.004;
 const MIN_SWATCH_DISTANCE = 0.12;
@@ -17,10 +18,13 @@ const BASE_CHROMA = 0.04;
 
 type Cluster = { hex: string; oklab: Oklab; areaFraction: number };
 
+const findNearestCentroid = ([red, green, blue]: Rgb, centroids: Rgb[]): Rgb | undefined =>
+  minBy(centroids, (rgb) => Math.hypot(rgb[0] - red, rgb[1] - green, rgb[2] - blue));
+
 const findClusters = (bitmap: Bitmap): Cluster[] => {
   const pixels = samplePixels(bitmap, PIXEL_STRIDE);
-  const colorMap = quantize(pixels, CLUSTER_COUNT);
-  return Object.values(groupBy(pixels, (pixel) => colorMap.map(pixel).join()))
+  const centroids = quantize(pixels, CLUSTER_COUNT).palette();
+  return Object.values(groupBy(pixels, (pixel) => findNearestCentroid(pixel, centroids)?.join()))
     .map((members) => {
       // The quantiser's own colours have five bits a channel, which tints white paper.
       const hex = getMeanColor(members);

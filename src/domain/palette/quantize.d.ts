@@ -1,7 +1,9 @@
 declare module "@lokesh.dhakar/quantize" {
-  /** `map` returns the colour of the cluster that holds `pixel`. */
-  type ColorMap = { map: (pixel: number[]) => number[] };
+  type Rgb = [red: number, green: number, blue: number];
+
+  // `map` is omitted: it assigns an undeclared variable, which throws in the ES module build.
+  type ColorMap = { palette: () => Rgb[] };
 
   /** Takes at least one RGB pixel. */
-  export default function quantize(pixels: number[][], maxColorCount: number): ColorMap;
+  export default function quantize(pixels: Rgb[], maxColorCount: number): ColorMap;
 }

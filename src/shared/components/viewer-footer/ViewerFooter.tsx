@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LocalPhoto } from "@/domain/records/photo";
 import { usePhotoUri } from "@/lib/photos/usePhotoUri";
+import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Banner } from "@/shared/ui/banner/Banner";
 import { Toast } from "@/shared/ui/toast/Toast";
 import { hideToast, useToastState } from "@/shared/ui/toast-host/toast-store";
@@ -16,14 +17,17 @@ type ViewerFooterProps = { photo: LocalPhoto; children: ReactNode };
 export const ViewerFooter = ({ photo, children }: ViewerFooterProps): ReactElement => {
   const { t } = useTranslation();
   const { content: toast } = useToastState();
-  const { isLoading } = usePhotoUri(photo, "full");
-  const unavailableReason = photo.uploadState === "done" ? "offline" : "notUploaded";
+  const isOnline = useIsOnline();
+  const isUploaded = photo.uploadState === "done";
+  const unavailableReason = isUploaded ? "offline" : "notUploaded";
+  // Starts the download, which sets filePath when it ends and is retried when it fails.
+  usePhotoUri(photo, "full");
 
   return (
     <View testID="viewer-footer">
       {photo.filePath === null && (
         <View style={styles.notice}>
-          {isLoading ? (
+          {isUploaded && isOnline ? (
             <Banner icon={CloudDownload} tone="accent" title={t("photos.viewer.downloading")} />
           ) : (
             <Banner icon={CloudOff} title={t(`photos.errors.${unavailableReason}`)} />

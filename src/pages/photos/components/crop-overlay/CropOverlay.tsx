@@ -74,7 +74,7 @@ export const CropOverlay = ({ size, box, onChange }: CropOverlayProps): ReactEle
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    mask: { position: "absolute", inset: 0, borderColor: colors.photoOverlay },
+    mask: { position: "absolute", inset: 0, borderColor: colors.backdrop },
     box: { position: "absolute", borderWidth: 1, borderColor: colors.onPhotoOverlay },
     thirds: { position: "absolute", borderColor: colors.onPhotoOverlay, opacity: 0.5 },
     middleColumn: {

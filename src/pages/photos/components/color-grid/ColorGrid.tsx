@@ -62,7 +62,7 @@ export const ColorGrid = ({ palette, onAdd, onRemove }: ColorGridProps): ReactEl
 };
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, gap: SPACING.md },
+  content: { ...CONTENT_COLUMN, gap: SPACING.md, paddingBottom: SPACING.md },
   family: { gap: SPACING.xs },
   row: { flexDirection: "row", gap: SPACING.xs },
   cell: { flex: 1 },

@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { normalizePoint, type Point, type Size } from "@/domain/photos/image-geometry";
 import type { LocalPhoto } from "@/domain/records/photo";
-import { Magnifier } from "@/shared/components/magnifier/Magnifier";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
-import { useColorSampler } from "./hooks/useColorSampler";
+import { useColorSampler } from "../../hooks/useColorSampler";
+import { Magnifier } from "../magnifier/Magnifier";
 
 // A finger that rests without moving starts no pan, so it counts as a tap however long it rests.
 const MAX_TAP_DURATION_MS = 60_000;
