@@ -77,7 +77,7 @@ test.beforeAll(async ({ browser }) => {
 
 test.afterEach(async () => {
   const hasUnsavedSwatch = await page.getByTestId("swatch").isVisible();
-  if (await page.getByRole("dialog").isVisible()) {
+  if (hasUnsavedSwatch || (await page.getByTestId("viewer-image").isVisible())) {
     await pressButton("Close");
   }
   if (hasUnsavedSwatch) {

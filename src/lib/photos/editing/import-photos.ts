@@ -2,7 +2,7 @@ import { selectDefaultPhotoType } from "@/domain/photos/photo-timing";
 import { appendPhoto } from "@/lib/database/repositories/photo-repository";
 import { findDraft } from "@/lib/database/repositories/session-draft-repository";
 import type { PickedImage } from "@/lib/services/image.types";
-import type { ImportFailure, ImportStatus } from "./import-status";
+import type { ImportFailure, SetImportStatus } from "./import-status";
 import { type PhotoStorage, storePhoto, UnreadableImageError } from "./photo-storage";
 
 export type PhotoSelection = { sessionId: string; pickedImages: PickedImage[] };
@@ -26,7 +26,7 @@ const importPhoto = (
 export const importPhotos = async (
   storage: PhotoStorage,
   { sessionId, pickedImages }: PhotoSelection,
-  onStatusChange: (sessionId: string, status: ImportStatus) => void,
+  setStatus: SetImportStatus,
 ): Promise<PickedImage[]> => {
   const imageCount = pickedImages.length;
   const addedImages: PickedImage[] = [];
@@ -34,7 +34,7 @@ export const importPhotos = async (
 
   for (const [index, pickedImage] of pickedImages.entries()) {
     const imageNumber = index + 1;
-    onStatusChange(sessionId, { progress: { imageNumber, imageCount }, failures: [] });
+    setStatus(sessionId, { progress: { imageNumber, imageCount }, failures: [] });
     try {
       await importPhoto(storage, sessionId, pickedImage, imageNumber === imageCount);
       addedImages.push(pickedImage);
@@ -44,6 +44,6 @@ export const importPhotos = async (
     }
   }
 
-  onStatusChange(sessionId, { progress: null, failures });
+  setStatus(sessionId, { progress: null, failures });
   return addedImages;
 };

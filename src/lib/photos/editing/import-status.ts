@@ -1,4 +1,4 @@
-import { create } from "zustand";
+import { type QueryKey, skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 
 export type ImportFailure = {
   reason: "unreadable" | "storage";
@@ -14,11 +14,17 @@ export type ImportStatus = { progress: ImportProgress | null; failures: ImportFa
 
 export const IDLE_IMPORT_STATUS: ImportStatus = { progress: null, failures: [] };
 
-// An import outlives the screen that started it, and the session's next screen shows its status.
-const useStatusesBySessionId = create<Record<string, ImportStatus>>(() => ({}));
+export type SetImportStatus = (sessionId: string, status: ImportStatus) => void;
 
-export const useImportStatus = (sessionId: string): ImportStatus =>
-  useStatusesBySessionId((statuses) => statuses[sessionId] ?? IDLE_IMPORT_STATUS);
+// An import outlives the screen that started it, so its status is kept in the account's cache.
+const getQueryKey = (sessionId: string): QueryKey => ["photoImport", sessionId];
 
-export const setImportStatus = (sessionId: string, status: ImportStatus): void =>
-  useStatusesBySessionId.setState({ [sessionId]: status });
+export const useImportStatus = (sessionId: string): ImportStatus => {
+  const query = useQuery<ImportStatus>({ queryKey: getQueryKey(sessionId), queryFn: skipToken });
+  return query.data ?? IDLE_IMPORT_STATUS;
+};
+
+export const useSetImportStatus = (): SetImportStatus => {
+  const queryClient = useQueryClient();
+  return (sessionId, status) => queryClient.setQueryData(getQueryKey(sessionId), status);
+};

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useServices } from "@/lib/services/ServicesContext";
 import { importPhotos } from "./import-photos";
-import { setImportStatus } from "./import-status";
+import { useSetImportStatus } from "./import-status";
 import { takeInterruptedSelection } from "./picker-recovery";
 import { usePhotoStorage } from "./usePhotoStorage";
 
@@ -10,6 +10,7 @@ import { usePhotoStorage } from "./usePhotoStorage";
 export const usePickerRecovery = (): void => {
   const { imagePicker } = useServices();
   const storage = usePhotoStorage();
+  const setImportStatus = useSetImportStatus();
   const { mutate: recoverSelection } = useMutation({
     mutationFn: async () => {
       const selection = await takeInterruptedSelection(storage.store, imagePicker);

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   IDLE_IMPORT_STATUS,
-  setImportStatus,
   useImportStatus,
+  useSetImportStatus,
 } from "@/lib/photos/editing/import-status";
 import { Banner } from "@/shared/ui/banner/Banner";
 
@@ -12,6 +12,7 @@ import { Banner } from "@/shared/ui/banner/Banner";
 export const ImportFailures = ({ sessionId }: { sessionId: string }): ReactElement | null => {
   const { t } = useTranslation();
   const { failures } = useImportStatus(sessionId);
+  const setImportStatus = useSetImportStatus();
   if (failures.length === 0) {
     return null;
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useItemContext } from "react-native-sortables";
 import type { LocalPhoto } from "@/domain/records/photo";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { useMoveActions } from "@/shared/hooks/useMoveActions";
@@ -16,6 +17,7 @@ type PhotoTileProps = {
   onMove: (toIndex: number) => void;
 };
 
+/** An item of a sortable grid. */
 export const PhotoTile = ({
   photo,
   index,
@@ -27,12 +29,20 @@ export const PhotoTile = ({
 }: PhotoTileProps): ReactElement => {
   const { t } = useTranslation();
   const moveActions = useMoveActions(index, photoCount, onMove);
+  const { activationAnimationProgress } = useItemContext();
+
+  const handlePress = (): void => {
+    const isBeingDropped = activationAnimationProgress.get() > 0;
+    if (!isBeingDropped) {
+      onPress();
+    }
+  };
 
   return (
     <Touchable
       {...moveActions}
       aria-label={t("photos.description", { number: index + 1, total: photoCount, label })}
-      onPress={onPress}
+      onPress={handlePress}
     >
       <PhotoImage photo={photo} size="thumbnail" style={{ aspectRatio }} />
       <PhotoLabel label={label} />

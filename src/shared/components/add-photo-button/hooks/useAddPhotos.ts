@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import type { Timestamp } from "@/domain/records/synced-record";
 import { importPhotos } from "@/lib/photos/editing/import-photos";
-import { setImportStatus } from "@/lib/photos/editing/import-status";
+import { useSetImportStatus } from "@/lib/photos/editing/import-status";
 import { requestSelection } from "@/lib/photos/editing/picker-recovery";
 import { usePhotoStorage } from "@/lib/photos/editing/usePhotoStorage";
 import type { PickedImage } from "@/lib/services/image.types";
@@ -19,6 +19,7 @@ export const useAddPhotos = (
 ): ((openPicker: OpenPicker) => void) => {
   const { t } = useTranslation();
   const storage = usePhotoStorage();
+  const setImportStatus = useSetImportStatus();
   const { mutate } = useMutation({
     mutationFn: async (openPicker: OpenPicker) => {
       const selection = await requestSelection(storage.store, sessionId, openPicker);
