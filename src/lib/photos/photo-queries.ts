@@ -1,3 +1,4 @@
+import type { QueryKey } from "@tanstack/react-query";
 import type { LocalPhoto } from "@/domain/records/photo";
 import { findPhoto, listSessionPhotos } from "@/lib/database/repositories/photo-repository";
 import { photos } from "@/lib/database/schema/photos";
@@ -10,10 +11,12 @@ export const usePhotoQuery = (photoId: string): LocalQuery<LocalPhoto | null> =>
     read: (db) => findPhoto(db, photoId),
   });
 
+export const getSessionPhotosKey = (sessionId: string): QueryKey => ["sessionPhotos", sessionId];
+
 /** `sessionId` is a saved session's or a draft's. */
 export const useSessionPhotosQuery = (sessionId: string): LocalQuery<LocalPhoto[]> =>
   useLocalQuery({
-    queryKey: ["sessionPhotos", sessionId],
+    queryKey: getSessionPhotosKey(sessionId),
     tables: [photos],
     read: (db) => listSessionPhotos(db, [sessionId]),
   });
