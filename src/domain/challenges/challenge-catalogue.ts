@@ -75,7 +75,7 @@ const CHALLENGES_BY_FUNDAMENTAL = {
   ],
 } as const;
 
-export type ChallengeId = (typeof CHALLENGES_BY_FUNDAMENTAL)[Fundamental][number]["id"];
+type ChallengeId = (typeof CHALLENGES_BY_FUNDAMENTAL)[Fundamental][number]["id"];
 
 export type Challenge = {
   id: ChallengeId;

@@ -1,5 +1,7 @@
 import { and, eq } from "drizzle-orm";
+import type { ChallengeCompletion } from "@/domain/records/challenge-completion";
 import type { Session } from "@/domain/records/session";
+import type { NewRecord } from "@/domain/records/synced-record";
 import type { Database } from "@/lib/database/local-store";
 import { completions } from "@/lib/database/schema/completions";
 import { buildInsertSyncFields, buildUpdateSyncFields } from "@/lib/database/sync-fields";
@@ -20,12 +22,17 @@ export const saveCompletion = async (
     await deleteCompletion(db, id);
     return;
   }
-  const fields = { challengeId, sessionId: id, completedAt: endedAt };
+  const completion: NewRecord<ChallengeCompletion> = {
+    id,
+    challengeId,
+    sessionId: id,
+    completedAt: endedAt,
+  };
   await db
     .insert(completions)
-    .values({ id, ...fields, ...buildInsertSyncFields() })
+    .values({ ...completion, ...buildInsertSyncFields() })
     .onConflictDoUpdate({
       target: completions.id,
-      set: { ...fields, deleted: false, ...buildUpdateSyncFields(completions) },
+      set: { ...completion, deleted: false, ...buildUpdateSyncFields(completions) },
     });
 };
