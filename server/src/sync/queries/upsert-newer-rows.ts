@@ -10,14 +10,24 @@ export const upsertNewerRows = async (
   manager: EntityManager,
 ): Promise<Set<string>> => {
   const entity = RECORD_ENTITIES[recordType];
-  const { tableName } = manager.getRepository(entity).metadata;
-  const pushedColumns = Object.keys(PUSHED_RECORD_SCHEMAS[recordType].shape);
+  const { tableName, columns } = manager.getRepository(entity).metadata;
+  const updatedColumns = [...Object.keys(PUSHED_RECORD_SCHEMAS[recordType].shape), 'revision', 'receivedAt'];
+  // TypeORM lists the inserted columns in the entity's order, which the SELECT has to match.
+  const insertedColumns = columns
+    .map(({ databaseName }) => databaseName)
+    .filter((column) => column === 'userId' || updatedColumns.includes(column));
+  // One JSON parameter: TypeORM takes longer to bind a parameter for each value than PostgreSQL takes to write them.
+  const pushedRows = manager
+    .createQueryBuilder()
+    .select(insertedColumns.map((column) => `"${column}"`))
+    .from(`(SELECT * FROM json_populate_recordset(NULL::"${tableName}", :rowsJson))`, 'pushed')
+    .setParameter('rowsJson', JSON.stringify(rows));
   const { raw: writtenRows }: { raw: { id: string }[] } = await manager
     .createQueryBuilder()
     .insert()
-    .into(entity)
-    .values(rows)
-    .orUpdate([...pushedColumns, 'revision', 'receivedAt'], ['userId', 'id'], {
+    .into(entity, insertedColumns)
+    .valuesFromSelect(pushedRows)
+    .orUpdate(updatedColumns, ['userId', 'id'], {
       overwriteCondition: { where: `"${tableName}"."updatedAt" < EXCLUDED."updatedAt"` },
     })
     .returning('id')

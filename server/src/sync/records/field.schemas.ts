@@ -22,6 +22,8 @@ export const createTextSchema = (maxLength: number): z.ZodString =>
   z
     .string()
     .max(maxLength)
+    // PostgreSQL rejects a lone surrogate, which a length limit leaves when it cuts an emoji in half.
+    .overwrite((text) => text.toWellFormed())
     .refine((text) => !text.includes('\0'), 'contains U+0000, which PostgreSQL cannot store');
 
 /** zod validates every item before the length, so an oversized array is first truncated to one item too many. */
