@@ -66,7 +66,7 @@ const pickColor = async (x: number, y: number) => {
   return color.match(/\d+/g)?.map(Number) ?? [];
 };
 
-// The tests share one signed-in page. Each adds its own photo to the end of one session.
+// The tests share one signed-in page. Each adds its own photos to one session, which holds 12.
 test.beforeAll(async ({ browser }) => {
   page = await browser.newPage();
   const email = await seedAccountCopy({ ...FREE_DEMO_ACCOUNT, isPremium: true, sessions: [] });
@@ -76,7 +76,7 @@ test.beforeAll(async ({ browser }) => {
 });
 
 test.afterEach(async () => {
-  const hasUnsavedSwatch = await page.getByTestId("swatch").isVisible();
+  const hasUnsavedSwatch = await page.getByTestId("swatch").first().isVisible();
   if (hasUnsavedSwatch || (await page.getByTestId("viewer-image").isVisible())) {
     await pressButton("Close");
   }
@@ -171,6 +171,16 @@ test("reads a flat patch with the eyedropper on a rotated photo", async () => {
   const color = await pickColor(0.53, 0.47);
 
   expectColor(color, QUADRANT_COLORS.topLeft);
+});
+
+test("suggests six colours from a painting", async () => {
+  await addPhoto(sharp("dev/demo/art/harbour-oil.jpg"));
+  await pressButton("Pick colours");
+  await page.getByRole("img", { name: "Photo to pick colours from" }).waitFor();
+
+  await pressButton("Suggest from photo");
+
+  await expect(page.getByTestId("swatch")).toHaveCount(6);
 });
 
 test("crops a rotated photo to a dragged corner", async () => {

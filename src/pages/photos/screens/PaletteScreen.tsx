@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import isEqual from "lodash/isEqual";
 import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
@@ -5,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { useSessionPhotosQuery } from "@/lib/photos/photo-queries";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
-import { navigateBack } from "@/shared/navigation/navigate-back";
 import type { PaletteRequest } from "@/shared/navigation/palette-request";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Screen } from "@/shared/ui/screen/Screen";
@@ -20,6 +20,7 @@ export const PaletteScreen = ({
   onConfirm,
 }: PaletteRequest): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useSessionPhotosQuery(sessionId);
   const [palette, setPalette] = useState(initialPalette);
   const { releaseGuard } = useDiscardGuard(!isEqual(palette, initialPalette));
@@ -27,7 +28,10 @@ export const PaletteScreen = ({
   const confirmPalette = (): void => {
     onConfirm(palette);
     releaseGuard();
-    navigateBack();
+    // After the first press of a double tap this screen is gone, and the form must stay open.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   return (

@@ -7,6 +7,7 @@ import type { LocalPhoto } from "@/domain/records/photo";
 import type { Timestamp } from "@/domain/records/synced-record";
 import { usePlan } from "@/lib/billing/usePlan";
 import { useSessionPhotosQuery } from "@/lib/photos/photo-queries";
+import { AddPhotoButton } from "@/shared/components/add-photo-button/AddPhotoButton";
 import type { PhotosAddedHandler } from "@/shared/components/add-photo-button/hooks/useAddPhotos";
 import { ImportFailures } from "@/shared/components/import-failures/ImportFailures";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
@@ -19,6 +20,7 @@ import { SPACING } from "@/theme/layout.constant";
 import { useIsSessionSaved } from "./hooks/useIsSessionSaved";
 
 const TILE_ASPECT_RATIOS = { timer: 4 / 5, form: 1 };
+const EMPTY_HEIGHT = 114;
 
 type PhotoGridProps = {
   sessionId: string;
@@ -40,7 +42,6 @@ export const PhotoGrid = ({
   const isSaved = useIsSessionSaved(sessionId);
   const maxCount = PLAN_LIMITS[usePlan()].photosPerSession;
   const photoCount = query.data?.length ?? 0;
-  const aspectRatio = TILE_ASPECT_RATIOS[variant];
   const countLabel =
     photoCount > maxCount
       ? t("photos.grid.count", { total: photoCount })
@@ -53,29 +54,43 @@ export const PhotoGrid = ({
       : t(`photos.types.${photoType}`);
   };
 
+  const emptyState = (
+    <>
+      <AddPhotoButton
+        sessionId={sessionId}
+        photoCount={0}
+        onPhotosAdded={onPhotosAdded}
+        style={styles.wideAddButton}
+      />
+      <Text variant="footnote" color="textSecondary">
+        {t(`photos.grid.emptyHints.${variant}`)}
+      </Text>
+    </>
+  );
+
+  const renderPhotos = (photos: LocalPhoto[]): ReactElement => (
+    <>
+      <SortablePhotos
+        sessionId={sessionId}
+        photos={photos}
+        aspectRatio={TILE_ASPECT_RATIOS[variant]}
+        hasStars={variant === "form"}
+        getLabel={getLabel}
+        onPhotosAdded={onPhotosAdded}
+      />
+      <View style={styles.footer}>
+        <Text variant="footnote" color="textSecondary">
+          {t("photos.grid.hint", { count: photos.length })}
+        </Text>
+        {isSaved && <UploadStatus photos={photos} />}
+      </View>
+    </>
+  );
+
   return (
     <Section title={t("photos.grid.title")} detail={query.data && countLabel}>
-      <QueryContent query={query} skeleton={<Skeleton width="32%" aspectRatio={aspectRatio} />}>
-        {(photos) => (
-          <>
-            <SortablePhotos
-              sessionId={sessionId}
-              photos={photos}
-              aspectRatio={aspectRatio}
-              hasStars={variant === "form"}
-              getLabel={getLabel}
-              onPhotosAdded={onPhotosAdded}
-            />
-            {photos.length > 0 && (
-              <View style={styles.footer}>
-                <Text variant="footnote" color="textSecondary">
-                  {t("photos.grid.hint", { count: photos.length })}
-                </Text>
-                {isSaved && <UploadStatus photos={photos} />}
-              </View>
-            )}
-          </>
-        )}
+      <QueryContent query={query} skeleton={<Skeleton height={EMPTY_HEIGHT} />}>
+        {(photos) => (photos.length === 0 ? emptyState : renderPhotos(photos))}
       </QueryContent>
       <ImportFailures sessionId={sessionId} />
     </Section>
@@ -83,6 +98,7 @@ export const PhotoGrid = ({
 };
 
 const styles = StyleSheet.create({
+  wideAddButton: { height: EMPTY_HEIGHT },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",

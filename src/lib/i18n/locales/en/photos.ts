@@ -6,6 +6,10 @@ export const photos = {
     title: "Photos",
     count: "{{total}} photos",
     takenAt: "at {{minutes}} min",
+    emptyHints: {
+      timer: "Catch the scene before the light moves, then each stage.",
+      form: "Add your finished piece, and any stages along the way.",
+    },
     hint_one: "Tap to crop or check values",
     hint_other: "Tap to open, hold to reorder",
   },
