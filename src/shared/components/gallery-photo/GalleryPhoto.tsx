@@ -13,7 +13,7 @@ import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SPACING } from "@/theme/layout.constant";
 
-const MIN_ASPECT_RATIO = 4 / 5;
+const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;
 
 type GalleryPhotoProps = { photo: LocalPhoto; photos: LocalPhoto[] };

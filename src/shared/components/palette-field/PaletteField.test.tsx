@@ -7,7 +7,7 @@ import {
   SESSION_FORM_URL,
 } from "@test/photo-screens";
 import { pressButton, pressControl, renderApp } from "@test/render-app";
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { listSessions } from "@/lib/database/repositories/session-repository";
 
 const renderForm = () => renderApp(SESSION_FORM_URL, buildSessionWithPhotos([]));
@@ -43,6 +43,19 @@ describe("colour grid", () => {
     await pressButton("Save session");
 
     expect(await store.read(listSessions)).toMatchObject([{ palette: ["#2a3a9f", "#97482a"] }]);
+  });
+
+  it("returns to the form, and no further, when Done is tapped twice", async () => {
+    await renderForm();
+    await pickFromGrid([]);
+    const doneButton = screen.getByRole("button", { name: "Done" });
+
+    act(() => {
+      fireEvent.press(doneButton);
+      fireEvent.press(doneButton);
+    });
+
+    expect(await screen.findByRole("button", { name: "Save session" })).toBeOnTheScreen();
   });
 
   it("removes a paint that is tapped again", async () => {

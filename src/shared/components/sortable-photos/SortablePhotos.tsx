@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 import { buildMove, type ItemMove } from "@/domain/ordering/order-keys";
 import type { LocalPhoto } from "@/domain/records/photo";
@@ -10,7 +11,7 @@ import type { PhotosAddedHandler } from "@/shared/components/add-photo-button/ho
 import { PhotoTile } from "@/shared/components/photo-tile/PhotoTile";
 import { SessionPhotoViewer } from "@/shared/components/session-photo-viewer/SessionPhotoViewer";
 import { StarButton } from "@/shared/components/star-button/StarButton";
-import { SPACING } from "@/theme/layout.constant";
+import { MIN_TOUCH_TARGET, SPACING } from "@/theme/layout.constant";
 
 const COLUMN_COUNT = 3;
 const ADD_BUTTON_KEY = "addButton";
@@ -39,6 +40,8 @@ export const SortablePhotos = ({
   const { mutate: writeMove } = useLocalMutation((db, move: ItemMove) =>
     moveSessionPhoto(db, sessionId, move),
   );
+  const addButtonProps = { sessionId, photoCount: photos.length, onPhotosAdded };
+  const isLastRowFull = photos.length % COLUMN_COUNT === 0;
 
   const movePhoto = (photoId: string, toIndex: number): void =>
     writeMove(buildMove(photos, photoId, toIndex));
@@ -46,12 +49,7 @@ export const SortablePhotos = ({
   const renderItem: SortableGridRenderItem<GridItem> = ({ item, index }) =>
     item === ADD_BUTTON_KEY ? (
       <Sortable.Handle mode="fixed-order">
-        <AddPhotoButton
-          sessionId={sessionId}
-          photoCount={photos.length}
-          onPhotosAdded={onPhotosAdded}
-          style={{ aspectRatio }}
-        />
+        <AddPhotoButton {...addButtonProps} style={{ aspectRatio }} />
       </Sortable.Handle>
     ) : (
       <>
@@ -74,7 +72,7 @@ export const SortablePhotos = ({
     <>
       <Sortable.Grid<GridItem>
         customHandle
-        data={[...photos, ADD_BUTTON_KEY]}
+        data={isLastRowFull ? photos : [...photos, ADD_BUTTON_KEY]}
         renderItem={renderItem}
         columns={COLUMN_COUNT}
         rowGap={SPACING.sm}
@@ -87,6 +85,7 @@ export const SortablePhotos = ({
           }
         }}
       />
+      {isLastRowFull && <AddPhotoButton {...addButtonProps} style={styles.addRow} />}
       {viewerIndex !== null && (
         <SessionPhotoViewer
           photos={photos}
@@ -97,3 +96,5 @@ export const SortablePhotos = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({ addRow: { flexDirection: "row", minHeight: MIN_TOUCH_TARGET } });
