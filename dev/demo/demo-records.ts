@@ -17,10 +17,10 @@ const ACCOUNT_AGE_DAYS = 170;
 
 type DemoPhoto = { record: PushedPhoto; filePath: string };
 
-export const getArtPath = (artName: string): string => path.join(ART_DIRECTORY, `${artName}.jpg`);
+const getArtPath = (artName: string): string => path.join(ART_DIRECTORY, `${artName}.jpg`);
 
 // Ids derive from names, so seeding again after an interruption creates no duplicates.
-const deriveId = (name: string): string => uuidV5(name, uuidV5.URL);
+export const deriveId = (name: string): string => uuidV5(name, uuidV5.URL);
 
 const buildRecord = (name: string): SyncedRecord => ({
   id: deriveId(name),

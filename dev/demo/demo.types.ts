@@ -4,7 +4,7 @@ import type { Profile } from "@/domain/records/profile";
 import type { Session } from "@/domain/records/session";
 import type { Spot } from "@/domain/records/spot";
 
-export type DemoPiece = Pick<Photo, "artworkSurface" | "artworkDimensions"> & {
+type DemoPiece = Pick<Photo, "artworkSurface" | "artworkDimensions"> & {
   collectionName?: string;
 };
 

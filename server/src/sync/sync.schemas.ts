@@ -8,7 +8,7 @@ import { profileSchema } from './records/profile.schema.js';
 import { sessionSchema } from './records/session.schema.js';
 import { spotSchema } from './records/spot.schema.js';
 
-export const MAX_PUSH_RECORD_COUNT = 500;
+const MAX_PUSH_RECORD_COUNT = 500;
 /** Fits MAX_PUSH_RECORD_COUNT records with every field at its limit. */
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 

@@ -10,8 +10,7 @@ import type { Services } from "@/lib/services/services.types";
 import { type Credentials, getCredentials, loadCredentials, saveCredentials } from "./credentials";
 
 /** Why the sign-in screen is showing, when the user did not simply sign out. */
-export type SignOutNotice =
-  { reason: "tokenRejected"; email: string } | { reason: "accountDeleted" };
+type SignOutNotice = { reason: "tokenRejected"; email: string } | { reason: "accountDeleted" };
 
 export type AuthState = {
   restoreStatus: "pending" | "done" | "failed";

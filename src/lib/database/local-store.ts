@@ -6,9 +6,9 @@ import { runTransaction } from "./transaction";
 export type Database = SqliteRemoteDatabase;
 
 /** "background" marks the writes of the sync engine and the photo queues. */
-export type WriteOrigin = "user" | "background";
+type WriteOrigin = "user" | "background";
 
-export type StoreChange = { tableNames: string[]; origin: WriteOrigin };
+type StoreChange = { tableNames: string[]; origin: WriteOrigin };
 
 /**
  * Serialised access to one account's database. A callback holds the only connection, so it must

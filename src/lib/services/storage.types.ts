@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export type DatabaseConnection = {
   /** Runs one statement and returns its rows, each as an array of column values. */

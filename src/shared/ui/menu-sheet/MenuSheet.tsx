@@ -4,7 +4,7 @@ import { ListRow, type ListRowProps } from "@/shared/ui/list-row/ListRow";
 import { Sheet } from "@/shared/ui/sheet/Sheet";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 
-export type MenuItem = Omit<ListRowProps, "children"> & { onPress: () => void };
+type MenuItem = Omit<ListRowProps, "children"> & { onPress: () => void };
 
 type MenuSheetProps = { title: string; items: MenuItem[]; onClose: () => void };
 

@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from "@/shared/ui/list-row/ListRow";
 import { Sheet } from "@/shared/ui/sheet/Sheet";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 
-export type SheetOption<Value> = Pick<ListRowProps, "label" | "description" | "icon"> & {
+type SheetOption<Value> = Pick<ListRowProps, "label" | "description" | "icon"> & {
   value: Value;
 };
 

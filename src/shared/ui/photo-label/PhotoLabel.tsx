@@ -10,7 +10,13 @@ export const PhotoLabel = ({ label }: { label: string }): ReactElement => {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.backing}>
-      <Text variant="metadata" color="onPhotoOverlay" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="metadata"
+        color="onPhotoOverlay"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </Text>
     </View>

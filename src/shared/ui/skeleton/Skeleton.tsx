@@ -11,6 +11,7 @@ export const Skeleton = (size: SkeletonProps): ReactElement => {
   return (
     <View
       aria-hidden
+      testID="skeleton"
       style={{ ...size, borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted }}
     />
   );
