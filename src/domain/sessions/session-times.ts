@@ -13,8 +13,7 @@ export type SessionTimes = Pick<
   "startedAt" | "endedAt" | "pausedSeconds" | "utcOffsetMinutes"
 >;
 
-export type SessionTimesError =
-  "endBeforeStart" | "future" | "pauseTooLong" | "tooShort" | "tooLong";
+type SessionTimesError = "endBeforeStart" | "future" | "pauseTooLong" | "tooShort" | "tooLong";
 
 const DEFAULT_PAST_SESSION_MINUTES = 60;
 

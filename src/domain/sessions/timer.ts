@@ -3,7 +3,7 @@ import type { SessionDraft } from "@/domain/records/session";
 import type { Timestamp } from "@/domain/records/synced-record";
 import { calculateActiveSeconds, findTimesError } from "./session-times";
 
-export type TimerState = "running" | "paused" | "ended";
+type TimerState = "running" | "paused" | "ended";
 
 export type EndedDraft = SessionDraft & { endedAt: Timestamp };
 

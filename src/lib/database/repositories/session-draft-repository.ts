@@ -11,7 +11,7 @@ import { findProfile } from "./profile-repository";
 import { listLatestSessions } from "./session-list-repository";
 import { findSession, insertSession } from "./session-repository";
 
-export type DraftPatch = Partial<Omit<SessionDraft, "id" | "origin">>;
+type DraftPatch = Partial<Omit<SessionDraft, "id" | "origin">>;
 
 export const findDraft = async (
   db: Database,
@@ -39,7 +39,7 @@ export const updateDraft = async (
   await db.update(sessionDrafts).set(patch).where(eq(sessionDrafts.id, draftId));
 };
 
-export const deleteDraft = async (db: Database, draftId: string): Promise<void> => {
+const deleteDraft = async (db: Database, draftId: string): Promise<void> => {
   await db.delete(sessionDrafts).where(eq(sessionDrafts.id, draftId));
 };
 

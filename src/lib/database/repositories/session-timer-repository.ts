@@ -1,6 +1,12 @@
 import type { Coordinates, Spot } from "@/domain/records/spot";
 import { createTimerDraft, getSpotSetting } from "@/domain/sessions/draft";
-import { endTimer, isDraftEnded, pauseTimer, resumeTimer } from "@/domain/sessions/timer";
+import {
+  endTimer,
+  isDraftEnded,
+  pauseTimer,
+  reopenTimer,
+  resumeTimer,
+} from "@/domain/sessions/timer";
 import type { Database } from "@/lib/database/local-store";
 import type { DeviceValue } from "./device-value-repository";
 import { readDeviceValue, writeDeviceValue } from "./device-value-repository";
@@ -10,7 +16,7 @@ import { findSpot } from "./spot-repository";
 export type StartOptions = { spotId?: string; challengeId?: string };
 
 /** "unsaved" means that an ended draft must be saved or discarded first. */
-export type StartOutcome = "started" | "attached" | "unsaved";
+type StartOutcome = "started" | "attached" | "unsaved";
 
 // A null spotId alone cannot tell "not detected yet" from the user's choice of no spot.
 const SPOT_CHOICE_DRAFT_ID: DeviceValue<string | null> = {
@@ -81,4 +87,11 @@ export const stopTimer = async (db: Database): Promise<void> => {
   const spot = draft.spotId === null ? null : await findSpot(db, draft.spotId);
   const setting = spot ? getSpotSetting(spot.type) : draft.setting;
   await updateDraft(db, draft.id, { ...endTimer(draft, new Date()), setting });
+};
+
+export const undoTimerStop = async (db: Database): Promise<void> => {
+  const draft = await findDraft(db, "timer");
+  if (draft !== null && isDraftEnded(draft)) {
+    await updateDraft(db, draft.id, reopenTimer(draft));
+  }
 };

@@ -130,6 +130,17 @@ describe("themes", () => {
     expect(screen.getByRole("checkbox", { name: "boats" })).not.toBeChecked();
   });
 
+  it("keeps typed text when the dialog is dismissed", async () => {
+    await openForm();
+    await pressButton("Add a theme");
+    await fillField("Theme", "boats");
+
+    await pressButton("Dismiss");
+    await pressButton("Add a theme");
+
+    expect(screen.getByLabelText("Theme")).toHaveDisplayValue("boats");
+  });
+
   it("refuses a theme of 25 characters", async () => {
     await openForm();
 

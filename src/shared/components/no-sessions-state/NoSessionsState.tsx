@@ -1,7 +1,7 @@
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { useLogPastSession } from "@/shared/hooks/useLogPastSession";
 import { EaselIllustration } from "@/shared/ui/easel-illustration/EaselIllustration";
@@ -31,14 +31,19 @@ export const NoSessionsState = (): ReactElement | null => {
     );
   }
   return (
-    <EmptyState
-      illustration={<SketchesIllustration />}
-      title={t("sessions.empty.title")}
-      message={t("sessions.empty.message")}
-    >
-      <LinkButton label={t("sessions.logPast")} onPress={logPastSession} style={styles.link} />
-    </EmptyState>
+    <View style={styles.column}>
+      <EmptyState
+        illustration={<SketchesIllustration />}
+        title={t("sessions.empty.title")}
+        message={t("sessions.empty.message")}
+      >
+        <LinkButton label={t("sessions.logPast")} onPress={logPastSession} style={styles.link} />
+      </EmptyState>
+    </View>
   );
 };
 
-const styles = StyleSheet.create({ link: { marginVertical: -SPACING.md } });
+const styles = StyleSheet.create({
+  column: { maxWidth: 320, flexGrow: 1, alignSelf: "center" },
+  link: { marginVertical: -SPACING.md },
+});

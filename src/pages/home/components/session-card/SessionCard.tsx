@@ -26,12 +26,12 @@ export const SessionCard = ({
     <Touchable onPress={() => router.navigate(`/sessions/${session.id}`)}>
       <SessionCover session={session} coverPhoto={coverPhoto} style={styles.cover} />
       <PaletteStrip palette={coverPhoto ? session.palette : []} style={styles.palette} />
-      <Text variant="captionLabel" numberOfLines={1}>
+      <Text variant="captionLabel" numberOfLines={2}>
         {formatSessionTitle(session)}
       </Text>
       <View style={styles.details}>
         <Text variant="metadata" color="textSecondary">
-          {formatRecentDate(getSessionDate(session), today)} ·
+          {formatRecentDate(getSessionDate(session), today)}
         </Text>
         <Text variant="metadata" color="textSecondary">
           {formatMinutes(session.durationMin)}
@@ -44,5 +44,5 @@ export const SessionCard = ({
 const styles = StyleSheet.create({
   cover: { width: "100%", aspectRatio: 1 },
   palette: { height: 6, marginTop: 2, marginBottom: SPACING.xs },
-  details: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md },
 });

@@ -30,7 +30,7 @@ export const ActiveSession = ({ draft }: { draft: SessionDraft }): ReactElement 
 
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll contentContainerStyle={styles.content}>
         <View style={styles.clock}>
           <View style={styles.status}>
             <View
@@ -62,6 +62,7 @@ export const ActiveSession = ({ draft }: { draft: SessionDraft }): ReactElement 
 };
 
 const styles = StyleSheet.create({
+  content: { gap: SPACING.xl },
   clock: { alignItems: "center", gap: SPACING.xs, paddingTop: SPACING.xl },
   status: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   dot: { width: 8, height: 8, borderRadius: 4 },

@@ -2,11 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EndedDraft } from "@/domain/sessions/timer";
-import { reopenTimer } from "@/domain/sessions/timer";
-import {
-  saveDraftAsSession,
-  updateDraft,
-} from "@/lib/database/repositories/session-draft-repository";
+import { saveDraftAsSession } from "@/lib/database/repositories/session-draft-repository";
+import { undoTimerStop } from "@/lib/database/repositories/session-timer-repository";
 import { playHaptic } from "@/lib/haptics/play-haptic";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
@@ -17,9 +14,10 @@ import { SessionForm } from "../session-form/SessionForm";
 
 export const DraftForm = ({ draft }: { draft: EndedDraft }): ReactElement => {
   const { t } = useTranslation();
+  const isPast = draft.origin === "past";
   const form = useSessionForm(draft);
   const saveMutation = useLocalMutation(saveDraftAsSession);
-  const reopenMutation = useLocalMutation((db) => updateDraft(db, draft.id, reopenTimer(draft)));
+  const reopenMutation = useLocalMutation(undoTimerStop);
   const applyPhotoDates = useDateFromPhotos(form);
   useDraftAutosave(draft, form);
 
@@ -32,11 +30,12 @@ export const DraftForm = ({ draft }: { draft: EndedDraft }): ReactElement => {
     <SessionForm
       sessionId={draft.id}
       form={form}
-      onPhotosAdded={draft.origin === "past" ? applyPhotoDates : undefined}
+      areTimesFirst={isPast}
+      onPhotosAdded={isPast ? applyPhotoDates : undefined}
       isSaving={saveMutation.isPending}
       onSave={(fields) => saveMutation.mutate({ ...draft, ...fields }, { onSuccess: showSummary })}
     >
-      {draft.origin === "timer" && (
+      {!isPast && (
         <LinkButton label={t("sessions.form.reopenTimer")} onPress={reopenMutation.mutate} />
       )}
     </SessionForm>

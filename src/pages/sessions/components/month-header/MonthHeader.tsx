@@ -6,7 +6,7 @@ import { formatDate } from "@/lib/i18n/format-date";
 import { formatDuration } from "@/lib/i18n/format-number";
 import { isInCurrentYear } from "@/lib/i18n/format-session-date";
 import { useToday } from "@/shared/hooks/useToday";
-import { SectionHeader } from "@/shared/ui/section-header/SectionHeader";
+import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
 
 export const MonthHeader = ({ month }: { month: SessionMonth }): ReactElement => {
@@ -16,15 +16,27 @@ export const MonthHeader = ({ month }: { month: SessionMonth }): ReactElement =>
 
   return (
     <View style={styles.header}>
-      <SectionHeader
-        title={formatDate(month.startDate, isCurrentYear ? "month" : "monthYear")}
-        detail={t("sessions.list.monthTotals", {
+      <Text role="heading" variant="section">
+        {formatDate(month.startDate, isCurrentYear ? "month" : "monthYear")}
+      </Text>
+      <Text variant="metadata" color="textSecondary">
+        {t("sessions.list.monthTotals", {
           count: month.previews.length,
           duration: formatDuration(month.totalMinutes),
         })}
-      />
+      </Text>
     </View>
   );
 };
 
-const styles = StyleSheet.create({ header: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+});

@@ -23,6 +23,8 @@ import { TimesSheet } from "../times-sheet/TimesSheet";
 type SessionFormProps = {
   sessionId: string;
   form: SessionFormApi;
+  /** Puts the spot and times above the other details, for a session that was not timed. */
+  areTimesFirst?: boolean;
   isSaving: boolean;
   onSave: (fields: EditableFields) => void;
   onPhotosAdded?: PhotosAddedHandler;
@@ -33,6 +35,7 @@ type SessionFormProps = {
 export const SessionForm = ({
   sessionId,
   form,
+  areTimesFirst = false,
   isSaving,
   onSave,
   onPhotosAdded,
@@ -52,6 +55,10 @@ export const SessionForm = ({
     (errors) => setIsTimesSheetOpen(errors.times !== undefined),
   );
 
+  const spotAndTimeFields = (
+    <SpotAndTimeFields control={control} onEditTimes={() => setIsTimesSheetOpen(true)} />
+  );
+
   return (
     <>
       <ScreenScroll>
@@ -69,6 +76,7 @@ export const SessionForm = ({
           placeholder={t("sessions.form.titlePlaceholder")}
           enterKeyHint="done"
         />
+        {areTimesFirst && spotAndTimeFields}
         <MediumField control={control} />
         <PaletteField
           sessionId={sessionId}
@@ -76,7 +84,7 @@ export const SessionForm = ({
           onChange={paletteField.onChange}
         />
         <ThemesField control={control} />
-        <SpotAndTimeFields control={control} onEditTimes={() => setIsTimesSheetOpen(true)} />
+        {!areTimesFirst && spotAndTimeFields}
         <Section title={t("sessions.form.notes")}>
           <FormTextField
             control={control}

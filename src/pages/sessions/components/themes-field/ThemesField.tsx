@@ -1,6 +1,5 @@
 import uniq from "lodash/uniq";
 import xor from "lodash/xor";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { useController } from "react-hook-form";
@@ -13,7 +12,7 @@ import { showToast } from "@/shared/ui/toast-host/toast-store";
 import { formatThemesError } from "../../form/session-schema";
 import type { SessionFieldProps } from "../../form/useSessionForm";
 import { useUsedThemesQuery } from "../../hooks/useUsedThemesQuery";
-import { ThemeDialog } from "../theme-dialog/ThemeDialog";
+import { AddThemeChip } from "../add-theme-chip/AddThemeChip";
 
 const SUGGESTED_THEME_COUNT = 6;
 const SAMPLED_SESSION_COUNT = 100;
@@ -25,7 +24,6 @@ export const ThemesField = ({ control }: SessionFieldProps): ReactElement => {
   // A deselected theme keeps its chip, so that a mistaken press loses no typed text.
   const [initialThemes] = useState(field.value);
   const [typedThemes, setTypedThemes] = useState<string[]>([]);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const defaultThemes = t("sessions.themes.suggestions", { returnObjects: true });
   const suggestedThemes = usedThemes
     ? uniq([...usedThemes, ...defaultThemes]).slice(0, SUGGESTED_THEME_COUNT)
@@ -44,7 +42,6 @@ export const ThemesField = ({ control }: SessionFieldProps): ReactElement => {
   const applyTypedThemes = (themes: string[]): void => {
     field.onChange(themes);
     setTypedThemes([...typedThemes, ...themes]);
-    setIsDialogOpen(false);
   };
 
   return (
@@ -61,20 +58,8 @@ export const ThemesField = ({ control }: SessionFieldProps): ReactElement => {
             />
           ),
         )}
-        <Chip
-          icon={Plus}
-          label={t("sessions.themes.add")}
-          accessibilityLabel={t("sessions.themes.addTitle")}
-          onPress={() => setIsDialogOpen(true)}
-        />
+        <AddThemeChip themes={field.value} onChange={applyTypedThemes} />
       </ChipGroup>
-      {isDialogOpen && (
-        <ThemeDialog
-          themes={field.value}
-          onChange={applyTypedThemes}
-          onClose={() => setIsDialogOpen(false)}
-        />
-      )}
     </Section>
   );
 };
