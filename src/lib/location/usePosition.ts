@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { isApproximateAccuracy } from "@/domain/spots/spot-proximity";
 import { usePermission } from "@/lib/queries/usePermission";
 import type { Position } from "@/lib/services/location.types";
@@ -26,14 +27,21 @@ export const usePosition = ({
   const { location } = useServices();
   const { status: permissionStatus } = usePermission("location");
   const isGranted = permissionStatus === "granted";
-  const query = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ["position"],
     queryFn: () => readPosition(location),
     enabled: isGranted,
     staleTime: POSITION_MAX_AGE_MS,
     refetchInterval: isTracking && POSITION_MAX_AGE_MS,
   });
-  const position = isGranted ? (query.data ?? null) : null;
+  const position = isGranted ? (data ?? null) : null;
+
+  // A tab stays mounted, so returning to it would otherwise show an old position for an interval.
+  useEffect(() => {
+    if (isTracking && isGranted) {
+      void refetch({ cancelRefetch: false });
+    }
+  }, [isTracking, isGranted, refetch]);
 
   const getStatus = (): PositionStatus => {
     if (position !== null) {
@@ -42,14 +50,14 @@ export const usePosition = ({
     if (permissionStatus !== undefined && !isGranted) {
       return "denied";
     }
-    return query.isError ? "unavailable" : "locating";
+    return isError ? "unavailable" : "locating";
   };
 
   return {
     status: getStatus(),
     position,
     refreshPosition: async () => {
-      const result = await query.refetch();
+      const result = await refetch();
       return result.isSuccess ? result.data : null;
     },
   };

@@ -6,7 +6,7 @@ import { i18n } from "@/lib/i18n/i18n";
 import type { Position } from "@/lib/services/location.types";
 import type { MapMarker } from "@/lib/services/map-view.types";
 import { ClusterPin } from "../components/cluster-pin/ClusterPin";
-import { PlacePin } from "../components/place-pin/PlacePin";
+import { PlacePin, type PlacePinSize } from "../components/place-pin/PlacePin";
 import { PositionDot } from "../components/position-dot/PositionDot";
 import { SpotPin } from "../components/spot-pin/SpotPin";
 
@@ -48,7 +48,7 @@ export const buildClusterMarker = (
   };
 };
 
-export const buildPlaceMarker = (place: Place, isSelected: boolean): MapMarker => ({
+export const buildPlaceMarker = (place: Place, size: PlacePinSize): MapMarker => ({
   id: `place:${place.id}`,
   coordinates: place,
   anchor: "center",
@@ -56,5 +56,5 @@ export const buildPlaceMarker = (place: Place, isSelected: boolean): MapMarker =
     name: place.name,
     type: i18n.t(`spots.types.${place.type}`),
   }),
-  content: <PlacePin placeType={place.type} isSelected={isSelected} />,
+  content: <PlacePin placeType={place.type} size={size} />,
 });

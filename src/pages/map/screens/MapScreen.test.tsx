@@ -1,7 +1,7 @@
 import { CENTRAL_LISBON } from "@dev/FakeLocation";
 import { offsetCoordinates } from "@test/builders/coordinates";
 import { buildSession, buildSpot } from "@test/builders/records";
-import { advanceTime, pressButton } from "@test/render-app";
+import { advanceTime, pressButton, pressControl } from "@test/render-app";
 import { panMap, renderMapApp } from "@test/render-map";
 import { screen } from "@testing-library/react-native";
 
@@ -40,6 +40,16 @@ describe("camera and location", () => {
     await advanceTime(31_000);
 
     expect(device.services.map.cameraMoves).toEqual([]);
+  });
+
+  it("reads the position again when the user returns to the tab", async () => {
+    const { services } = await renderMapApp("/map");
+    await pressControl("tab", "Home");
+    services.location.setPosition({ lat: 41.14, lng: -8.61 });
+
+    await pressControl("tab", "Map");
+
+    expect(services.map.cameraMoves.at(-1)?.centre).toEqual({ lat: 41.14, lng: -8.61 });
   });
 
   it("shows the pins while the position request never settles", async () => {

@@ -44,7 +44,7 @@ export const map = {
     unavailable: "Your position could not be found. Check that location is switched on.",
     approximate: {
       title: "Your position is approximate",
-      message: "Allow precise location for true distances and to recognise your spots.",
+      message: "Spots need precise location.",
       action: "Settings",
     },
   },

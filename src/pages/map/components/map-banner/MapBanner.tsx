@@ -1,13 +1,15 @@
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Banner } from "@/shared/ui/banner/Banner";
 import { Card } from "@/shared/ui/card/Card";
+import { useAppTheme } from "@/theme/hooks/useAppTheme";
 
 /** A Banner with a border, since its own colour is close to that of the land. */
-export const MapBanner = (bannerProps: ComponentProps<typeof Banner>): ReactElement => (
-  <Card style={styles.frame}>
-    <Banner {...bannerProps} />
-  </Card>
-);
+export const MapBanner = (bannerProps: ComponentProps<typeof Banner>): ReactElement => {
+  const { colors } = useAppTheme();
 
-const styles = StyleSheet.create({ frame: { padding: 0 } });
+  return (
+    <Card style={{ padding: 0, borderColor: colors.outline }}>
+      <Banner {...bannerProps} />
+    </Card>
+  );
+};

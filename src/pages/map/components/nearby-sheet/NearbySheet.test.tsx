@@ -76,6 +76,16 @@ it("searches the area that the user panned to", async () => {
   expect(await screen.findByRole("button", { name: /23 km/ })).toHaveTextContent(/Palace Park/);
 });
 
+it("searches again after the user has travelled", async () => {
+  const { services } = await renderMapApp(NEARBY_URL);
+  await screen.findByText("3 places nearby");
+
+  services.location.setPosition(PALACE_PARK);
+  await advanceTime(30_000);
+
+  expect(await screen.findByText("1 place nearby")).toBeOnTheScreen();
+});
+
 it("moves the map to the place whose row is pressed", async () => {
   const { services } = await renderMapApp(NEARBY_URL);
 

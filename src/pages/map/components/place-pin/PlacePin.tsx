@@ -6,17 +6,22 @@ import { Icon } from "@/shared/ui/icon/Icon";
 import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 
-type PlacePinProps = { placeType: SpotType; isSelected: boolean };
+export type PlacePinSize = "dot" | "regular" | "selected";
+
+type PlacePinProps = { placeType: SpotType; size: PlacePinSize };
 
 /** The hollow pin of a discovered place. */
-export const PlacePin = ({ placeType, isSelected }: PlacePinProps): ReactElement => {
+export const PlacePin = ({ placeType, size }: PlacePinProps): ReactElement => {
   const styles = useStyles(createStyles);
+  const isSelected = size === "selected";
 
   return (
     <View style={styles.touchTarget}>
       {isSelected && <View style={styles.halo} />}
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <Icon icon={SPOT_TYPE_ICONS[placeType]} size={isSelected ? 26 : 18} color="accent" />
+      <View style={[styles.ring, isSelected && styles.selectedRing, size === "dot" && styles.dot]}>
+        {size !== "dot" && (
+          <Icon icon={SPOT_TYPE_ICONS[placeType]} size={isSelected ? 26 : 18} color="accent" />
+        )}
       </View>
     </View>
   );
@@ -40,4 +45,5 @@ const createStyles = (colors: Colors) =>
       backgroundColor: colors.surface,
     },
     selectedRing: { padding: 9 },
+    dot: { padding: 4 },
   });

@@ -70,8 +70,8 @@ export const SpotMap = ({
     isEnabled: isNearbyOpen,
     spots,
     onResults: (centre, places) => {
-      setHasPanned(false);
-      if (selection !== null) {
+      // Results also arrive as the user walks; those must not take the camera from them.
+      if (selection !== null || hasPanned) {
         return;
       }
       if (places.length === 0) {
@@ -109,6 +109,7 @@ export const SpotMap = ({
           position,
           clusters: viewport ? spotIndex.listClusters(viewport.bounds, viewport.zoom) : [],
           places: nearby.places ?? [],
+          zoom,
           selectedSpotId: selection?.type === "spot" ? selection.spotId : null,
           selectedPlaceId,
           onPressCluster: (cluster) => selectCluster(cluster, padding),

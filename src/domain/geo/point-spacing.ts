@@ -1,0 +1,24 @@
+import type { Coordinates } from "@/domain/records/spot";
+import { calculateDistanceMetres } from "./geodesy";
+
+// Web Mercator with 512-point tiles, at the equator.
+const METRES_PER_POINT_AT_ZOOM_0 = 78_271.5;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Keeps each point that is drawn at least `spacingPt` from every earlier kept point at `zoom`. */
+export const selectSpacedPoints = <T extends Coordinates>(
+  points: T[],
+  zoom: number,
+  spacingPt: number,
+): T[] => {
+  const spacedPoints: T[] = [];
+  for (const point of points) {
+    const metresPerPoint =
+      (METRES_PER_POINT_AT_ZOOM_0 * Math.cos(point.lat * RADIANS_PER_DEGREE)) / 2 ** zoom;
+    const spacingMetres = spacingPt * metresPerPoint;
+    if (spacedPoints.every((other) => calculateDistanceMetres(point, other) >= spacingMetres)) {
+      spacedPoints.push(point);
+    }
+  }
+  return spacedPoints;
+};
