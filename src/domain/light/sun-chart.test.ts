@@ -7,27 +7,27 @@ const buildChart = (coordinates: Coordinates, now: Date) =>
   buildSunChart(coordinates, calculateDaylight(coordinates, now), now);
 
 it("puts the sun at the top centre at solar noon", () => {
-  const { sun } = buildChart({ lat: 51.5, lng: 0 }, new Date("2027-06-21T12:02:00Z"));
+  const chart = buildChart({ lat: 51.5, lng: 0 }, new Date("2027-06-21T12:02:00Z"));
 
-  expect(sun).toEqual({ x: expect.closeTo(0.5), y: expect.closeTo(1) });
+  expect(chart?.sun).toEqual({ x: expect.closeTo(0.5), y: expect.closeTo(1) });
 });
 
 it("draws no night in polar day", () => {
-  const { daySpan } = buildChart({ lat: 78, lng: 15 }, new Date("2027-06-21T12:00:00Z"));
+  const chart = buildChart({ lat: 78, lng: 15 }, new Date("2027-06-21T12:00:00Z"));
 
-  expect(daySpan).toEqual({ start: 0, end: 1 });
+  expect(chart?.daySpan).toEqual({ start: 0, end: 1 });
 });
 
-it("draws no day in polar night", () => {
-  const { daySpan } = buildChart({ lat: 78, lng: 15 }, new Date("2027-12-21T12:00:00Z"));
+it("draws no chart in polar night", () => {
+  const chart = buildChart({ lat: 78, lng: 15 }, new Date("2027-12-21T12:00:00Z"));
 
-  expect(daySpan).toBeNull();
+  expect(chart).toBeNull();
 });
 
 it("draws the whole day as golden when the sun stays low", () => {
-  const { highSunSpan } = buildChart({ lat: 64, lng: -22 }, new Date("2027-12-21T13:00:00Z"));
+  const chart = buildChart({ lat: 64, lng: -22 }, new Date("2027-12-21T13:00:00Z"));
 
-  expect(highSunSpan).toBeNull();
+  expect(chart?.highSunSpan).toBeNull();
 });
 
 it("stays inside the chart at any place and time", () => {
@@ -43,8 +43,9 @@ it("stays inside the chart at any place and time", () => {
 
   fc.assert(
     fc.property(coordinatesArbitrary, instantArbitrary, (coordinates, now) => {
-      const { path, sun } = buildChart(coordinates, now);
-      const values = [...path, sun ?? {}].flatMap((point) => Object.values<number>(point));
+      const chart = buildChart(coordinates, now);
+      const points = chart ? [...chart.path, chart.sun] : [];
+      const values = points.flatMap((point) => (point ? [point.x, point.y] : []));
 
       expect(values.filter((value) => !(value > -0.01 && value < 1.01))).toEqual([]);
     }),

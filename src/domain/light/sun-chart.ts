@@ -21,18 +21,19 @@ export type SunChartData = {
   /** Null while the sun is down. */
   sun: ChartPoint | null;
   /** From sunrise to sunset. */
-  daySpan: ChartSpan | null;
+  daySpan: ChartSpan;
   /** Between the morning and the evening golden hour. */
   highSunSpan: ChartSpan | null;
 };
 
+/** Returns null in polar night, when the sun has no path to draw. */
 export const buildSunChart = (
   coordinates: Coordinates,
   daylight: Daylight,
   now: Date,
-): SunChartData => {
+): SunChartData | null => {
   if (daylight.dayType === "polarNight") {
-    return { path: [], sun: null, daySpan: null, highSunSpan: null };
+    return null;
   }
   const noonMs = daylight.solarNoon.getTime();
   const sunriseMs = daylight.sunrise?.getTime() ?? noonMs - HALF_DAY_MS;

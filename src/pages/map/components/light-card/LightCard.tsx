@@ -29,6 +29,7 @@ export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactE
   const { position } = usePosition();
   const daylight = calculateDaylight(coordinates, now);
   const sun = findSunPosition(coordinates, now);
+  const chart = buildSunChart(coordinates, daylight, now);
   const isNearUser =
     position !== null &&
     calculateDistanceMetres(position, coordinates) <= SAME_TIME_ZONE_RADIUS_METRES;
@@ -52,7 +53,7 @@ export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactE
             : t("map.light.sunDown")}
         </Text>
       </View>
-      <SunChart chart={buildSunChart(coordinates, daylight, now)} />
+      {chart && <SunChart chart={chart} />}
       {columns.length > 0 && (
         <View style={styles.events}>
           {columns.map(({ name, align, time }) => (

@@ -1,5 +1,5 @@
 import Search from "lucide-react-native/icons/search";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
@@ -11,6 +11,8 @@ import type { BaseMap } from "../../hooks/useBaseMap";
 import { BaseMapNotice } from "../base-map-notice/BaseMapNotice";
 import { LocationNotice } from "../location-notice/LocationNotice";
 import { MapCredit } from "../map-credit/MapCredit";
+
+const MIN_START_AREA_HEIGHT = 72;
 
 type MapOverlayProps = {
   baseMap: BaseMap;
@@ -35,6 +37,8 @@ export const MapOverlay = ({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // An expanded sheet can leave too little room under the notices.
+  const [hasButtonSpace, setHasButtonSpace] = useState(true);
   const uncoveredArea = useAnimatedStyle(() => ({
     maxHeight: sheetPosition?.get() ?? windowHeight,
   }));
@@ -58,7 +62,14 @@ export const MapOverlay = ({
               )}
               <LocationNotice />
               <BaseMapNotice baseMap={baseMap} />
-              {hasStartButton && <StartSessionButton />}
+              <View
+                onLayout={({ nativeEvent }) =>
+                  setHasButtonSpace(nativeEvent.layout.height >= MIN_START_AREA_HEIGHT)
+                }
+                style={styles.startArea}
+              >
+                {hasStartButton && hasButtonSpace && <StartSessionButton />}
+              </View>
             </>
           )}
         </View>
@@ -78,5 +89,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "box-none",
   },
+  startArea: { flex: 1, marginHorizontal: -SCREEN_GUTTER, pointerEvents: "box-none" },
   searchButton: { alignSelf: "center" },
 });
