@@ -25,3 +25,7 @@ it.each(["#000000", "#ffffff", "#8c867a", "#fffdf5"])(
     expect(groupSwatchesByHue([swatch])).toMatchObject([{ bucket: "neutral" }]);
   },
 );
+
+it("names a swatch that is not a hexadecimal colour", () => {
+  expect(() => groupSwatchesByHue(["ochre"])).toThrow('swatch "ochre" is not a hexadecimal colour');
+});

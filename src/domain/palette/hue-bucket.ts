@@ -1,7 +1,4 @@
 import { convertRgbToHsl, parseHex, type Rgb, serializeHex } from "culori/fn";
-import compact from "lodash/compact";
-import groupBy from "lodash/groupBy";
-import meanBy from "lodash/meanBy";
 
 // The bands are uneven because HSL hue is: equal ones would call golden yellows orange.
 const HUE_BANDS = [
@@ -26,6 +23,8 @@ export type ColorUsage = { bucket: HueBucket; meanColor: string; share: number }
 
 const HUE_BUCKETS: HueBucket[] = [...HUE_BANDS.map(({ hue }) => hue), "neutral"];
 
+type ChannelSums = { r: number; g: number; b: number; swatchCount: number };
+
 // Chroma is the range of the RGB channels, from 0 to 1.
 const MIN_CHROMA = 0.1;
 
@@ -38,21 +37,30 @@ const getHueBucket = (color: Rgb): HueBucket => {
   return HUE_BANDS.find(({ endDegrees }) => hueDegrees < endDegrees)?.hue ?? "red";
 };
 
-const calculateMeanColor = (colors: Rgb[]): string =>
-  serializeHex({
-    mode: "rgb",
-    r: meanBy(colors, "r"),
-    g: meanBy(colors, "g"),
-    b: meanBy(colors, "b"),
-  });
+const calculateMeanColor = ({ r, g, b, swatchCount }: ChannelSums): string =>
+  serializeHex({ mode: "rgb", r: r / swatchCount, g: g / swatchCount, b: b / swatchCount });
 
 /** Returns the buckets that have swatches, in hue order with neutrals last. */
 export const groupSwatchesByHue = (swatches: string[]): ColorUsage[] => {
-  const colorsByBucket = groupBy(compact(swatches.map(parseHex)), getHueBucket);
+  // Running sums, because holding every parsed colour of a long history slows garbage collection.
+  const sumsByBucket = new Map<HueBucket, ChannelSums>();
+  for (const swatch of swatches) {
+    const color = parseHex(swatch);
+    if (color === undefined) {
+      throw new Error(`swatch "${swatch}" is not a hexadecimal colour`);
+    }
+    const bucket = getHueBucket(color);
+    const sums = sumsByBucket.get(bucket) ?? { r: 0, g: 0, b: 0, swatchCount: 0 };
+    sums.r += color.r;
+    sums.g += color.g;
+    sums.b += color.b;
+    sums.swatchCount += 1;
+    sumsByBucket.set(bucket, sums);
+  }
   return HUE_BUCKETS.flatMap((bucket) => {
-    const colors = colorsByBucket[bucket];
-    return colors
-      ? { bucket, meanColor: calculateMeanColor(colors), share: colors.length / swatches.length }
+    const sums = sumsByBucket.get(bucket);
+    return sums
+      ? { bucket, meanColor: calculateMeanColor(sums), share: sums.swatchCount / swatches.length }
       : [];
   });
 };

@@ -17,14 +17,13 @@ export const listPracticeHistory = async (db: Database): Promise<PracticeEntry[]
   return buildPracticeHistory(rows);
 };
 
-/** Returns every saved session, oldest first, with the columns that insights aggregate. */
+/** Returns every saved session, unordered, with the columns that insights aggregate. */
 export const listInsightSessions = async (db: Database): Promise<InsightSession[]> => {
   const { id, startedAt, utcOffsetMinutes, durationMin, medium, challengeId, themes, palette } =
     sessions;
   const rows = await db
     .select({ id, startedAt, utcOffsetMinutes, durationMin, medium, challengeId, themes, palette })
     .from(sessions)
-    .where(eq(sessions.deleted, false))
-    .orderBy(asc(startedAt), asc(id));
-  return rows.map((row) => ({ ...row, date: getSessionDate(row) }));
+    .where(eq(sessions.deleted, false));
+  return rows.map((row) => ({ date: getSessionDate(row), ...row }));
 };
