@@ -7,10 +7,8 @@ import type { Colors } from "@/theme/colors.constant";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { RADIUS, SPACING } from "@/theme/layout.constant";
+import { calculateArtworkSize } from "./artwork-size";
 
-const MIN_ARTWORK_SIZE = 32;
-const MAX_ARTWORK_SIZE = 56;
-const SIZE_PER_DOUBLING = 5.5;
 const BADGE_SIZE = 22;
 const TIP_SIZE = 7;
 
@@ -18,12 +16,6 @@ type SpotPinProps = {
   spot: Pick<SpotSummary, "type" | "visitCount" | "coverPhoto">;
   isSelected?: boolean;
 };
-
-const calculateArtworkSize = (visitCount: number): number =>
-  Math.min(
-    MAX_ARTWORK_SIZE,
-    Math.round(MIN_ARTWORK_SIZE + SIZE_PER_DOUBLING * Math.log2(visitCount + 1)),
-  );
 
 /** The spot's latest artwork in a frame that grows with its visits. The tip marks the position. */
 export const SpotPin = ({ spot, isSelected = false }: SpotPinProps): ReactElement => {
