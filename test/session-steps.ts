@@ -1,7 +1,7 @@
 import type { Session } from "@/domain/records/session";
-import { listSessions } from "@/lib/database/repositories/session-repository";
 import { advanceTime, pressButton } from "./render-app";
 import type { SignedInDevice } from "./test-device";
+import { listSessions } from "./test-store";
 
 /** Sets the device's clock, in London time, and lets the timer redraw. */
 export const setDeviceTime = async (time: string, date = "2027-06-12"): Promise<void> => {

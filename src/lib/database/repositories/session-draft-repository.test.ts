@@ -1,7 +1,7 @@
 import { buildDraft, buildPhoto } from "@test/builders/records";
 import type { SeedRecords } from "@test/seed-records";
 import { seedRecords } from "@test/seed-records";
-import { openTestStore } from "@test/test-store";
+import { listSessions, openTestStore } from "@test/test-store";
 import { listSessionPhotos } from "./photo-repository";
 import {
   deletePastDraftIfBlank,
@@ -9,7 +9,6 @@ import {
   findDraft,
   saveDraftAsSession,
 } from "./session-draft-repository";
-import { listSessions } from "./session-repository";
 
 const draft = { ...buildDraft({ origin: "past" }), endedAt: "2027-06-12T08:55:00.000Z" };
 

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EMPTY_EDIT, getCropRect, getRotatedSize, rotateClockwise } from "@/domain/photos/crop";
 import { playHaptic } from "@/lib/haptics/play-haptic";
-import { FittedFrame } from "@/shared/components/fitted-frame/FittedFrame";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { ToolbarButton } from "@/shared/components/toolbar-button/ToolbarButton";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
@@ -18,6 +17,7 @@ import { CONTENT_COLUMN, SPACING } from "@/theme/layout.constant";
 import type { CropSource } from "../../hooks/useCropSourceQuery";
 import { useSaveCropMutation } from "../../hooks/useSaveCropMutation";
 import { CropOverlay } from "../crop-overlay/CropOverlay";
+import { FittedFrame } from "../fitted-frame/FittedFrame";
 
 export const CropEditor = ({ source }: { source: CropSource }): ReactElement => {
   const { t } = useTranslation();

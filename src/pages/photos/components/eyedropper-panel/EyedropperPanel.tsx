@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { LocalPhoto } from "@/domain/records/photo";
-import { FittedFrame } from "@/shared/components/fitted-frame/FittedFrame";
 import {
   PhotoThumbnails,
   THUMBNAIL_INSET,
 } from "@/shared/components/photo-thumbnails/PhotoThumbnails";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
 import { Eyedropper } from "../eyedropper/Eyedropper";
+import { FittedFrame } from "../fitted-frame/FittedFrame";
 
 type EyedropperPanelProps = {
   photo: LocalPhoto;

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { VALUE_MODES, type ValueMode } from "@/domain/photos/value-matrices";
 import type { LocalPhoto } from "@/domain/records/photo";
-import { FittedFrame } from "@/shared/components/fitted-frame/FittedFrame";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { SwitchRow } from "@/shared/ui/switch-row/SwitchRow";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
+import { FittedFrame } from "../fitted-frame/FittedFrame";
 import { ValueImage } from "../value-image/ValueImage";
 import { ValueModeOption } from "../value-mode-option/ValueModeOption";
 

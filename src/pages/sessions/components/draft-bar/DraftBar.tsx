@@ -8,13 +8,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SessionDraft } from "@/domain/records/session";
 import { getTimerState } from "@/domain/sessions/timer";
-import { ElapsedTime } from "@/shared/components/elapsed-time/ElapsedTime";
 import { useDraftQuery } from "@/shared/hooks/useDraftQuery";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { CONTENT_COLUMN, SPACING } from "@/theme/layout.constant";
+import { ElapsedTime } from "../elapsed-time/ElapsedTime";
 
 const STATE_ICONS = { running: Timer, paused: Pause, ended: PencilLine };
 

@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { selectCoverPhoto } from "@/domain/photos/cover-photo";
 import type { LocalPhoto } from "@/domain/records/photo";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
-import { SessionPhotoViewer } from "@/shared/components/session-photo-viewer/SessionPhotoViewer";
-import { StarButton } from "@/shared/components/star-button/StarButton";
 import { PhotoLabel } from "@/shared/ui/photo-label/PhotoLabel";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SPACING } from "@/theme/layout.constant";
+import { SessionPhotoViewer } from "../session-photo-viewer/SessionPhotoViewer";
+import { StarButton } from "../star-button/StarButton";
 
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;

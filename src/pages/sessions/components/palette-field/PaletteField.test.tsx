@@ -7,8 +7,8 @@ import {
   SESSION_FORM_URL,
 } from "@test/photo-screens";
 import { pressButton, pressControl, renderApp } from "@test/render-app";
+import { listSessions } from "@test/test-store";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { listSessions } from "@/lib/database/repositories/session-repository";
 
 const renderForm = () => renderApp(SESSION_FORM_URL, buildSessionWithPhotos([]));
 

@@ -1,9 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSessionPhotosQuery } from "@/lib/photos/photo-queries";
-import { AddPhotoButton } from "@/shared/components/add-photo-button/AddPhotoButton";
-import { GalleryPhoto } from "@/shared/components/gallery-photo/GalleryPhoto";
-import { ImportFailures } from "@/shared/components/import-failures/ImportFailures";
 import {
   PhotoThumbnails,
   THUMBNAIL_INSET,
@@ -14,6 +11,9 @@ import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
 import { useSelectedPhoto } from "@/shared/hooks/useSelectedPhoto";
 import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
+import { AddPhotoButton } from "../add-photo-button/AddPhotoButton";
+import { GalleryPhoto } from "../gallery-photo/GalleryPhoto";
+import { ImportFailures } from "../import-failures/ImportFailures";
 
 type PhotoGalleryProps = {
   sessionId: string;

@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { type LocalPhoto, PHOTO_TYPES } from "@/domain/records/photo";
 import { updatePhoto } from "@/lib/database/repositories/photo-repository";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
-import { DeletePhotoPrompt } from "@/shared/components/delete-photo-prompt/DeletePhotoPrompt";
 import { PhotoViewer } from "@/shared/components/photo-viewer/PhotoViewer";
 import { ViewerToolbar } from "@/shared/components/viewer-toolbar/ViewerToolbar";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { ChipGroup } from "@/shared/ui/chip-group/ChipGroup";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { DeletePhotoPrompt } from "../delete-photo-prompt/DeletePhotoPrompt";
 
 type SessionPhotoViewerProps = { photos: LocalPhoto[]; initialIndex: number; onClose: () => void };
 

@@ -6,12 +6,12 @@ import type { LocalPhoto } from "@/domain/records/photo";
 import { moveSessionPhoto } from "@/lib/database/repositories/photo-repository";
 import { playHaptic } from "@/lib/haptics/play-haptic";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
-import { AddPhotoButton } from "@/shared/components/add-photo-button/AddPhotoButton";
-import type { PhotosAddedHandler } from "@/shared/components/add-photo-button/hooks/useAddPhotos";
-import { PhotoTile } from "@/shared/components/photo-tile/PhotoTile";
-import { SessionPhotoViewer } from "@/shared/components/session-photo-viewer/SessionPhotoViewer";
-import { StarButton } from "@/shared/components/star-button/StarButton";
 import { MIN_TOUCH_TARGET, SPACING } from "@/theme/layout.constant";
+import type { PhotosAddedHandler } from "../../hooks/useAddPhotos";
+import { AddPhotoButton } from "../add-photo-button/AddPhotoButton";
+import { PhotoTile } from "../photo-tile/PhotoTile";
+import { SessionPhotoViewer } from "../session-photo-viewer/SessionPhotoViewer";
+import { StarButton } from "../star-button/StarButton";
 
 const COLUMN_COUNT = 3;
 const ADD_BUTTON_KEY = "addButton";

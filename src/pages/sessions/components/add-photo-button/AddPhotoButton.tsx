@@ -5,8 +5,6 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { PLAN_LIMITS } from "@/domain/premium/plan-limits";
 import { useImportStatus } from "@/lib/photos/editing/import-status";
 import { useServices } from "@/lib/services/ServicesContext";
-import { ImportIndicator } from "@/shared/components/import-indicator/ImportIndicator";
-import { PhotoSourceSheet } from "@/shared/components/photo-source-sheet/PhotoSourceSheet";
 import { usePremiumGate } from "@/shared/hooks/usePremiumGate";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
@@ -15,7 +13,9 @@ import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { BORDER_WIDTH, RADIUS, SPACING } from "@/theme/layout.constant";
-import { type PhotosAddedHandler, useAddPhotos } from "./hooks/useAddPhotos";
+import { type PhotosAddedHandler, useAddPhotos } from "../../hooks/useAddPhotos";
+import { ImportIndicator } from "../import-indicator/ImportIndicator";
+import { PhotoSourceSheet } from "../photo-source-sheet/PhotoSourceSheet";
 
 const MAX_PHOTO_COUNT = PLAN_LIMITS.premium.photosPerSession;
 

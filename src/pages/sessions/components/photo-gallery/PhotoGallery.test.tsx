@@ -5,9 +5,9 @@ import {
   SESSION_URL,
 } from "@test/photo-screens";
 import { flushUpdates, pressButton, pressControl, renderApp } from "@test/render-app";
+import { listSessions } from "@test/test-store";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import type { LocalPhoto } from "@/domain/records/photo";
-import { listSessions } from "@/lib/database/repositories/session-repository";
 
 const renderGallery = (photos: Partial<LocalPhoto>[]) =>
   renderApp(SESSION_URL, { ...buildSessionWithPhotos(photos), isOnline: false });
