@@ -8,15 +8,12 @@ import { formatDate } from "@/lib/i18n/format-date";
 import { usePracticeHistoryQuery } from "@/lib/progress/usePracticeHistoryQuery";
 import { combineQueries } from "@/lib/queries/combine-queries";
 import { useProfile } from "@/lib/settings/user-settings";
-import { GoalSummary } from "@/shared/components/goal-summary/GoalSummary";
 import { NoSessionsState } from "@/shared/components/no-sessions-state/NoSessionsState";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
-import { SaveSummarySheet } from "@/shared/components/save-summary-sheet/SaveSummarySheet";
 import {
   START_BUTTON_CLEARANCE,
   StartSessionButton,
 } from "@/shared/components/start-session-button/StartSessionButton";
-import { SuggestedChallenge } from "@/shared/components/suggested-challenge/SuggestedChallenge";
 import { useToday } from "@/shared/hooks/useToday";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Screen } from "@/shared/ui/screen/Screen";
@@ -24,9 +21,12 @@ import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { TabHeader } from "@/shared/ui/tab-header/TabHeader";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { BackupNotice } from "../components/backup-notice/BackupNotice";
+import { GoalSummary } from "../components/goal-summary/GoalSummary";
 import { HomeSkeleton } from "../components/home-skeleton/HomeSkeleton";
 import { RecentSessions } from "../components/recent-sessions/RecentSessions";
+import { SaveSummarySheet } from "../components/save-summary-sheet/SaveSummarySheet";
 import { StreakCard } from "../components/streak-card/StreakCard";
+import { SuggestedChallenge } from "../components/suggested-challenge/SuggestedChallenge";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useRecentSessionsQuery } from "../hooks/useRecentSessionsQuery";
 

@@ -8,11 +8,11 @@ import { calculateTotalXp } from "@/domain/progress/xp";
 import type { LocalDate } from "@/domain/records/synced-record";
 import type { WeekDay } from "@/domain/sessions/week-days";
 import { formatNumber } from "@/lib/i18n/format-number";
-import { LevelProgress } from "@/shared/components/level-progress/LevelProgress";
 import { Card } from "@/shared/ui/card/Card";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
+import { LevelProgress } from "../level-progress/LevelProgress";
 import { WeekDayTile } from "../week-day-tile/WeekDayTile";
 
 type StreakCardProps = { history: PracticeEntry[]; weekDays: WeekDay[]; today: LocalDate };

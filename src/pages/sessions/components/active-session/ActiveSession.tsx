@@ -6,14 +6,14 @@ import { updateDraft } from "@/lib/database/repositories/session-draft-repositor
 import { chooseTimerSpot } from "@/lib/database/repositories/session-timer-repository";
 import { formatTime } from "@/lib/i18n/format-date";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
-import { AttachedChallenge } from "@/shared/components/attached-challenge/AttachedChallenge";
-import { SessionSpot } from "@/shared/components/session-spot/SessionSpot";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { Text } from "@/shared/ui/text/Text";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { SPACING } from "@/theme/layout.constant";
+import { AttachedChallenge } from "../attached-challenge/AttachedChallenge";
 import { ElapsedTime } from "../elapsed-time/ElapsedTime";
 import { PhotoGrid } from "../photo-grid/PhotoGrid";
+import { SessionSpot } from "../session-spot/SessionSpot";
 import { TimerControls } from "../timer-controls/TimerControls";
 
 export const ActiveSession = ({ draft }: { draft: SessionDraft }): ReactElement => {

@@ -12,7 +12,6 @@ import { getSessionDate } from "@/domain/time/local-date";
 import { formatMinutes } from "@/lib/i18n/format-number";
 import { formatShortDate } from "@/lib/i18n/format-session-date";
 import { useSpotQuery } from "@/lib/spots/useSpotQuery";
-import { SpotPickerSheet } from "@/shared/components/spot-picker-sheet/SpotPickerSheet";
 import { useToday } from "@/shared/hooks/useToday";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { ChipGroup } from "@/shared/ui/chip-group/ChipGroup";
@@ -22,6 +21,7 @@ import { ListGroup } from "@/shared/ui/list-group/ListGroup";
 import { Section } from "@/shared/ui/section/Section";
 import type { SessionFieldProps } from "../../form/useSessionForm";
 import { formatTimeRange } from "../../format-time-range";
+import { SpotPickerSheet } from "../spot-picker-sheet/SpotPickerSheet";
 
 const SETTING_ICONS = { indoor: House, outdoor: Sun };
 

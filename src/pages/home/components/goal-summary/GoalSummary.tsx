@@ -4,13 +4,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { calculateGoalProgress, isGoalOngoing } from "@/domain/goals/goal-progress";
 import { useGoalsQuery } from "@/lib/progress/useGoalsQuery";
-import { GoalSummaryRow } from "@/shared/components/goal-summary-row/GoalSummaryRow";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { useToday } from "@/shared/hooks/useToday";
 import { LinkRow } from "@/shared/ui/link-row/LinkRow";
 import { ListGroup } from "@/shared/ui/list-group/ListGroup";
 import { Section } from "@/shared/ui/section/Section";
 import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
+import { GoalSummaryRow } from "../goal-summary-row/GoalSummaryRow";
 
 const openGoals = (): void => router.navigate("/goals");
 

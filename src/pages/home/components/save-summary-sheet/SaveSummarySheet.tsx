@@ -2,17 +2,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatXpGain } from "@/lib/i18n/format-progress";
-import { MilestoneList } from "@/shared/components/milestone-list/MilestoneList";
 import { PaletteStrip } from "@/shared/components/palette-strip/PaletteStrip";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { SessionCover } from "@/shared/components/session-cover/SessionCover";
-import { XpBreakdown } from "@/shared/components/xp-breakdown/XpBreakdown";
 import { Button } from "@/shared/ui/button/Button";
 import { Sheet } from "@/shared/ui/sheet/Sheet";
 import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
-import { useSaveSummaryQuery } from "./hooks/useSaveSummaryQuery";
+import { useSaveSummaryQuery } from "../../hooks/useSaveSummaryQuery";
+import { MilestoneList } from "../milestone-list/MilestoneList";
+import { XpBreakdown } from "../xp-breakdown/XpBreakdown";
 
 type SaveSummarySheetProps = { sessionId: string; onClose: () => void };
 

@@ -8,10 +8,10 @@ import { calculateLevel } from "@/domain/progress/xp";
 import { playHaptic } from "@/lib/haptics/play-haptic";
 import { formatAchievementCondition, formatGoalTitle } from "@/lib/i18n/format-progress";
 import { AchievementBadge } from "@/shared/components/achievement-badge/AchievementBadge";
-import { MilestoneCard } from "@/shared/components/milestone-card/MilestoneCard";
 import { Icon } from "@/shared/ui/icon/Icon";
 import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
+import { MilestoneCard } from "../milestone-card/MilestoneCard";
 
 const EMBLEM_SIZE = 52;
 

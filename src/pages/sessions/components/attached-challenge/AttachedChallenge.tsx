@@ -2,7 +2,6 @@ import Target from "lucide-react-native/icons/target";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type Challenge, findChallenge } from "@/domain/challenges/challenge-catalogue";
-import { ChallengePickerSheet } from "@/shared/components/challenge-picker-sheet/ChallengePickerSheet";
 import { ChallengeRow } from "@/shared/components/challenge-row/ChallengeRow";
 import { ChallengeSheet } from "@/shared/components/challenge-sheet/ChallengeSheet";
 import { useChallengeGate } from "@/shared/hooks/useChallengeGate";
@@ -10,6 +9,7 @@ import { Button } from "@/shared/ui/button/Button";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { LinkRow } from "@/shared/ui/link-row/LinkRow";
 import { ListGroup } from "@/shared/ui/list-group/ListGroup";
+import { ChallengePickerSheet } from "../challenge-picker-sheet/ChallengePickerSheet";
 
 type AttachedChallengeProps = {
   challengeId: string | null;

@@ -9,10 +9,10 @@ import type { Coordinates } from "@/domain/records/spot";
 import { formatDistance } from "@/lib/i18n/format-distance";
 import { useProfile } from "@/lib/settings/user-settings";
 import { useSpotQuery } from "@/lib/spots/useSpotQuery";
-import { LightLine } from "@/shared/components/light-line/LightLine";
-import { SpotPickerSheet } from "@/shared/components/spot-picker-sheet/SpotPickerSheet";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { SPACING } from "@/theme/layout.constant";
+import { LightLine } from "../light-line/LightLine";
+import { SpotPickerSheet } from "../spot-picker-sheet/SpotPickerSheet";
 
 type SessionSpotProps = {
   spotId: string | null;
