@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import type { Coordinates } from "@/domain/records/spot";
 import type { LocationService, Position } from "@/lib/services/location.types";
 
-export const GPS_ACCURACY_METRES = 10;
+export const GPS_ACCURACY_METERS = 10;
 export const CENTRAL_LISBON: Coordinates = { lat: 38.7107, lng: -9.142 };
 
 /** With "pending", a position request never settles. */
@@ -11,7 +11,7 @@ export type LocationOutcome = "success" | "failure" | "pending";
 export class FakeLocation implements LocationService {
   requestCount = 0;
   readonly store = createStore<{ position: Position; outcome: LocationOutcome }>(() => ({
-    position: { ...CENTRAL_LISBON, accuracyMetres: GPS_ACCURACY_METRES },
+    position: { ...CENTRAL_LISBON, accuracyMeters: GPS_ACCURACY_METERS },
     outcome: "success",
   }));
 
@@ -30,9 +30,9 @@ export class FakeLocation implements LocationService {
 
   setPosition(
     { lat, lng }: Coordinates,
-    accuracyMetres: number | null = GPS_ACCURACY_METRES,
+    accuracyMeters: number | null = GPS_ACCURACY_METERS,
   ): void {
-    this.store.setState({ position: { lat, lng, accuracyMetres } });
+    this.store.setState({ position: { lat, lng, accuracyMeters } });
   }
 
   setOutcome(outcome: LocationOutcome): void {

@@ -14,7 +14,7 @@ import {
 type MapOptions = DeviceOptions & {
   permission?: PermissionStatus;
   locationOutcome?: LocationOutcome;
-  accuracyMetres?: number;
+  accuracyMeters?: number;
   server?: Partial<FakePlacesApi>;
 };
 
@@ -24,7 +24,7 @@ export const renderMapApp = async (
   {
     permission = "granted",
     locationOutcome = "success",
-    accuracyMetres,
+    accuracyMeters,
     server,
     ...options
   }: MapOptions = {},
@@ -33,7 +33,7 @@ export const renderMapApp = async (
   const placesApi = Object.assign(new FakePlacesApi(device), server);
   device.services.permissions.setStatus("location", permission);
   device.services.location.setOutcome(locationOutcome);
-  device.services.location.setPosition(CENTRAL_LISBON, accuracyMetres);
+  device.services.location.setPosition(CENTRAL_LISBON, accuracyMeters);
   await launchApp(device, url);
   await flushUpdates();
   return { ...device, placesApi };
@@ -41,9 +41,9 @@ export const renderMapApp = async (
 
 export const panMap = async (
   { services }: TestDevice,
-  centre: Coordinates,
+  center: Coordinates,
   zoom = 14,
 ): Promise<void> => {
-  act(() => services.map.panTo({ centre, zoom }));
+  act(() => services.map.panTo({ center, zoom }));
   await flushUpdates();
 };

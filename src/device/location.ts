@@ -3,13 +3,13 @@ import type { LocationService } from "@/lib/services/location.types";
 
 // At walking speed, a cached position within both limits is less than 100 m from the true one.
 const MAX_CACHED_POSITION_AGE_MS = 30_000;
-const MAX_CACHED_POSITION_ERROR_METRES = 50;
+const MAX_CACHED_POSITION_ERROR_METERS = 50;
 
 export const location: LocationService = {
   getCurrentPosition: async () => {
     const cachedPosition = await getLastKnownPositionAsync({
       maxAge: MAX_CACHED_POSITION_AGE_MS,
-      requiredAccuracy: MAX_CACHED_POSITION_ERROR_METRES,
+      requiredAccuracy: MAX_CACHED_POSITION_ERROR_METERS,
     });
     const { coords } =
       cachedPosition ??
@@ -17,6 +17,6 @@ export const location: LocationService = {
         accuracy: Accuracy.High,
         mayShowUserSettingsDialog: false,
       }));
-    return { lat: coords.latitude, lng: coords.longitude, accuracyMetres: coords.accuracy };
+    return { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy };
   },
 };

@@ -9,8 +9,8 @@ describe("check 5: auto-spot", () => {
   it.each([
     [100, "Spot: Harbour wall"],
     [200, "Spot: No spot"],
-  ])("a session started %d m from a saved spot shows %s", async (distanceMetres, expectedName) => {
-    await renderApp("/", { spots: [buildSpot(offsetCoordinates(CENTRAL_LISBON, distanceMetres))] });
+  ])("a session started %d m from a saved spot shows %s", async (distanceMeters, expectedName) => {
+    await renderApp("/", { spots: [buildSpot(offsetCoordinates(CENTRAL_LISBON, distanceMeters))] });
 
     await pressButton("Start session");
     await screen.findByText(/Sun in the east/);
@@ -28,10 +28,10 @@ describe("check 6: the map with location denied", () => {
       sessions: [buildSession({ spotId: lastSpot.id })],
     });
 
-  it("centres on the last spot", async () => {
+  it("centers on the last spot", async () => {
     const { services } = await renderDeniedMap();
 
-    expect(services.map.cameraMoves.at(-1)?.centre).toEqual({ lat: 41.14, lng: -8.61 });
+    expect(services.map.cameraMoves.at(-1)?.center).toEqual({ lat: 41.14, lng: -8.61 });
   });
 
   it("shows the enable button", async () => {

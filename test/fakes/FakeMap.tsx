@@ -9,16 +9,16 @@ const DEGREES_PER_POINT_AT_ZOOM_0 = 360 / 512;
 const MAX_ZOOM = 20;
 
 // An equirectangular approximation, which is close to Mercator at the scale of a city.
-const calculateSpan = ({ centre, zoom }: MapCamera): { latSpan: number; lngSpan: number } => {
+const calculateSpan = ({ center, zoom }: MapCamera): { latSpan: number; lngSpan: number } => {
   const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
   return {
-    latSpan: MAP_HEIGHT_PT * degreesPerPoint * Math.cos((centre.lat * Math.PI) / 180),
+    latSpan: MAP_HEIGHT_PT * degreesPerPoint * Math.cos((center.lat * Math.PI) / 180),
     lngSpan: MAP_WIDTH_PT * degreesPerPoint,
   };
 };
 
 const calculateViewport = (camera: MapCamera): MapViewport => {
-  const { lat, lng } = camera.centre;
+  const { lat, lng } = camera.center;
   const { latSpan, lngSpan } = calculateSpan(camera);
   const bounds = {
     north: Math.min(90, lat + latSpan / 2),
@@ -30,10 +30,10 @@ const calculateViewport = (camera: MapCamera): MapViewport => {
 };
 
 const fitCamera = ({ north, south, east, west }: MapBounds): MapCamera => {
-  const centre = { lat: (north + south) / 2, lng: (east + west) / 2 };
-  const { latSpan, lngSpan } = calculateSpan({ centre, zoom: 0 });
+  const center = { lat: (north + south) / 2, lng: (east + west) / 2 };
+  const { latSpan, lngSpan } = calculateSpan({ center, zoom: 0 });
   const scale = Math.min(latSpan / (north - south), lngSpan / (east - west));
-  return { centre, zoom: Math.min(MAX_ZOOM, Math.floor(Math.log2(scale))) };
+  return { center, zoom: Math.min(MAX_ZOOM, Math.floor(Math.log2(scale))) };
 };
 
 /** `MapView` renders each marker as a button; pressing the test ID "map" is a press on no marker. */

@@ -1,7 +1,7 @@
 import {
   CENTRAL_LISBON,
   type FakeLocation,
-  GPS_ACCURACY_METRES,
+  GPS_ACCURACY_METERS,
   type LocationOutcome,
 } from "@dev/FakeLocation";
 import { type Choice, ChoiceRow } from "@dev/panel/choice-row/ChoiceRow";
@@ -25,7 +25,7 @@ const CITY_CHOICES: Choice<string>[] = [
 ];
 
 const ACCURACY_CHOICES: Choice<number | null>[] = [
-  { value: GPS_ACCURACY_METRES, label: "Precise" },
+  { value: GPS_ACCURACY_METERS, label: "Precise" },
   { value: 3000, label: "Approximate" },
 ];
 
@@ -43,7 +43,7 @@ export const LocationControls = ({ location }: { location: FakeLocation }): Reac
     setCoordinatesText(text);
     const coordinates = parseCoordinates(text);
     if (coordinates) {
-      location.setPosition(coordinates, position.accuracyMetres);
+      location.setPosition(coordinates, position.accuracyMeters);
     }
   };
 
@@ -66,8 +66,8 @@ export const LocationControls = ({ location }: { location: FakeLocation }): Reac
       <ChoiceRow
         label="Accuracy"
         choices={ACCURACY_CHOICES}
-        value={position.accuracyMetres}
-        onChange={(accuracyMetres) => location.setPosition(position, accuracyMetres)}
+        value={position.accuracyMeters}
+        onChange={(accuracyMeters) => location.setPosition(position, accuracyMeters)}
       />
       <ChoiceRow
         label="Request"

@@ -25,7 +25,7 @@ jest.mock("@maplibre/maplibre-react-native", () => {
   };
 });
 
-const LISBON_CAMERA = { centre: { lat: 38.71, lng: -9.14 }, zoom: 13 };
+const LISBON_CAMERA = { center: { lat: 38.71, lng: -9.14 }, zoom: 13 };
 
 const renderMap = (props: Partial<MapViewProps> = {}) =>
   render(
@@ -88,7 +88,7 @@ describe("MapView", () => {
   it("defers a camera move until the style has loaded", async () => {
     const ref = createRef<MapViewHandle>();
     renderMap({ ref });
-    ref.current?.moveCamera({ centre: { lat: 51.5, lng: -0.12 }, zoom: 15 });
+    ref.current?.moveCamera({ center: { lat: 51.5, lng: -0.12 }, zoom: 15 });
     expect(mockCamera.easeTo).not.toHaveBeenCalled();
 
     await emitMapEvent("didFinishLoadingStyle");
@@ -99,7 +99,7 @@ describe("MapView", () => {
   it("stops a marker press from reaching the map", () => {
     const marker = {
       id: "spot-1",
-      coordinates: LISBON_CAMERA.centre,
+      coordinates: LISBON_CAMERA.center,
       anchor: "center" as const,
       accessibilityLabel: "Harbour",
       content: <View />,

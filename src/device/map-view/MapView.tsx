@@ -17,7 +17,7 @@ type CameraMove = (camera: CameraRef) => void;
 
 const toViewport = ({ center: [lng, lat], zoom, bounds }: ViewState): MapViewport => {
   const [west, south, east, north] = bounds;
-  return { centre: { lat, lng }, zoom, bounds: { north, south, east, west } };
+  return { center: { lat, lng }, zoom, bounds: { north, south, east, west } };
 };
 
 export const MapView = ({
@@ -33,7 +33,7 @@ export const MapView = ({
   const cameraRef = useRef<CameraRef>(null);
   const isStyleLoadedRef = useRef(false);
   const pendingMoveRef = useRef<CameraMove>(null);
-  const [{ centre: initialCentre, zoom: initialZoom }] = useState(initialCamera);
+  const [{ center: initialCenter, zoom: initialZoom }] = useState(initialCamera);
   const duration = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
 
   useLayoutEffect(() => {
@@ -56,9 +56,9 @@ export const MapView = ({
   };
 
   useImperativeHandle(ref, () => ({
-    moveCamera: ({ centre, zoom }, padding = NO_PADDING) =>
+    moveCamera: ({ center, zoom }, padding = NO_PADDING) =>
       requestMove((camera) =>
-        camera.easeTo({ center: [centre.lng, centre.lat], zoom, padding, duration }),
+        camera.easeTo({ center: [center.lng, center.lat], zoom, padding, duration }),
       ),
     fitBounds: ({ west, south, east, north }, padding) =>
       requestMove((camera) =>
@@ -97,7 +97,7 @@ export const MapView = ({
     >
       <Camera
         ref={cameraRef}
-        initialViewState={{ center: [initialCentre.lng, initialCentre.lat], zoom: initialZoom }}
+        initialViewState={{ center: [initialCenter.lng, initialCenter.lat], zoom: initialZoom }}
       />
       {markers.map((marker, index) => (
         <MapViewMarker key={marker.id} marker={marker} zIndex={index} />

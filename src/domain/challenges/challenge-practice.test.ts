@@ -10,7 +10,7 @@ it("suggests the first value challenge to a new user", () => {
   expect(suggestChallenge([], "free")?.id).toBe("three-value-study");
 });
 
-it("suggests from the least practised fundamental", () => {
+it("suggests from the least practiced fundamental", () => {
   const history = buildCompletions(CHALLENGES.filter(({ fundamental }) => fundamental !== "line"));
 
   expect(suggestChallenge(history, "free")?.id).toBe("blind-contour");

@@ -15,13 +15,13 @@ export const canOpenChallenge = (challenge: Challenge, plan: Plan): boolean =>
 export const listCompletedChallenges = (history: ChallengeEntry[]): Challenge[] =>
   history.flatMap((entry) => findChallenge(entry.challengeId) ?? []);
 
-/** Least practised first; ties keep catalogue order. */
+/** Least practiced first; ties keep catalogue order. */
 export const rankFundamentals = (history: ChallengeEntry[]): Fundamental[] => {
   const counts = countBy(listCompletedChallenges(history), "fundamental");
   return sortBy(FUNDAMENTALS, (fundamental) => counts[fundamental] ?? 0);
 };
 
-/** Returns the least repeated challenge that `plan` opens in the least practised fundamental. */
+/** Returns the least repeated challenge that `plan` opens in the least practiced fundamental. */
 export const suggestChallenge = (history: ChallengeEntry[], plan: Plan): Challenge | undefined => {
   const [fundamental] = rankFundamentals(history);
   const counts = countBy(history, "challengeId");

@@ -1,6 +1,6 @@
 import { calculateBounds } from "./bounds";
 
-it("encloses the centre and every point", () => {
+it("encloses the center and every point", () => {
   const bounds = calculateBounds({ lat: 10, lng: 20 }, [
     { lat: 11, lng: 18 },
     { lat: 9, lng: 23 },

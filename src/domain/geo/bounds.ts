@@ -9,16 +9,16 @@ const MIN_HALF_SPAN_DEGREES = 0.002;
 
 export type MapBounds = { north: number; south: number; east: number; west: number };
 
-/** Encloses `centre` and `points`. Across the antimeridian a longitude goes beyond ±180. */
-export const calculateBounds = (centre: Coordinates, points: Coordinates[]): MapBounds => {
-  const latOffsets = points.map(({ lat }) => lat - centre.lat);
-  const lngOffsets = points.map(({ lng }) => wrapLongitude(lng - centre.lng));
-  const north = centre.lat + Math.max(MIN_HALF_SPAN_DEGREES, ...latOffsets);
-  const south = centre.lat + Math.min(-MIN_HALF_SPAN_DEGREES, ...latOffsets);
+/** Encloses `center` and `points`. Across the antimeridian a longitude goes beyond ±180. */
+export const calculateBounds = (center: Coordinates, points: Coordinates[]): MapBounds => {
+  const latOffsets = points.map(({ lat }) => lat - center.lat);
+  const lngOffsets = points.map(({ lng }) => wrapLongitude(lng - center.lng));
+  const north = center.lat + Math.max(MIN_HALF_SPAN_DEGREES, ...latOffsets);
+  const south = center.lat + Math.min(-MIN_HALF_SPAN_DEGREES, ...latOffsets);
   return {
     north: clamp(north, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE),
     south: clamp(south, -MAX_MAP_LATITUDE, MAX_MAP_LATITUDE),
-    east: centre.lng + Math.max(MIN_HALF_SPAN_DEGREES, ...lngOffsets),
-    west: centre.lng + Math.min(-MIN_HALF_SPAN_DEGREES, ...lngOffsets),
+    east: center.lng + Math.max(MIN_HALF_SPAN_DEGREES, ...lngOffsets),
+    west: center.lng + Math.min(-MIN_HALF_SPAN_DEGREES, ...lngOffsets),
   };
 };

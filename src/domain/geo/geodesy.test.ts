@@ -1,12 +1,12 @@
 import {
-  calculateDistanceMetres,
+  calculateDistanceMeters,
   estimateWalkingMinutes,
   getCompassPoint,
   wrapLongitude,
 } from "./geodesy";
 
 it("measures across the antimeridian by the short way", () => {
-  expect(calculateDistanceMetres({ lat: 0, lng: 179.9995 }, { lat: 0, lng: -179.9995 })).toBe(111);
+  expect(calculateDistanceMeters({ lat: 0, lng: 179.9995 }, { lat: 0, lng: -179.9995 })).toBe(111);
 });
 
 it.each([
@@ -25,8 +25,8 @@ it.each([
   [720, 9],
   [7200, 90],
   [7300, null],
-])("estimates a walk of %d m as %p minutes", (distanceMetres, expectedMinutes) => {
-  expect(estimateWalkingMinutes(distanceMetres)).toBe(expectedMinutes);
+])("estimates a walk of %d m as %p minutes", (distanceMeters, expectedMinutes) => {
+  expect(estimateWalkingMinutes(distanceMeters)).toBe(expectedMinutes);
 });
 
 it.each([

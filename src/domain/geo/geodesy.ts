@@ -4,7 +4,7 @@ import type { Coordinates } from "@/domain/records/spot";
 
 const FULL_TURN_DEGREES = 360;
 const HALF_TURN_DEGREES = 180;
-const WALKING_METRES_PER_MINUTE = 80;
+const WALKING_METERS_PER_MINUTE = 80;
 const MAX_WALKING_MINUTES = 90;
 
 const COMPASS_POINTS = [
@@ -20,8 +20,8 @@ const COMPASS_POINTS = [
 
 type CompassPoint = (typeof COMPASS_POINTS)[number];
 
-/** The great-circle distance, rounded to a metre. */
-export const calculateDistanceMetres = (origin: Coordinates, destination: Coordinates): number =>
+/** The great-circle distance, rounded to a meter. */
+export const calculateDistanceMeters = (origin: Coordinates, destination: Coordinates): number =>
   getDistance(origin, destination);
 
 /** Degrees clockwise from north. */
@@ -35,11 +35,11 @@ export const getCompassPoint = (bearing: number): CompassPoint => {
 };
 
 export const sortByDistance = <T extends Coordinates>(points: T[], origin: Coordinates): T[] =>
-  sortBy(points, (point) => calculateDistanceMetres(origin, point));
+  sortBy(points, (point) => calculateDistanceMeters(origin, point));
 
 /** Returns null for a distance that takes longer than MAX_WALKING_MINUTES. */
-export const estimateWalkingMinutes = (distanceMetres: number): number | null => {
-  const minuteCount = Math.max(1, Math.round(distanceMetres / WALKING_METRES_PER_MINUTE));
+export const estimateWalkingMinutes = (distanceMeters: number): number | null => {
+  const minuteCount = Math.max(1, Math.round(distanceMeters / WALKING_METERS_PER_MINUTE));
   return minuteCount > MAX_WALKING_MINUTES ? null : minuteCount;
 };
 

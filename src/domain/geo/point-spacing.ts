@@ -1,8 +1,8 @@
 import type { Coordinates } from "@/domain/records/spot";
-import { calculateDistanceMetres } from "./geodesy";
+import { calculateDistanceMeters } from "./geodesy";
 
 // Web Mercator with 512-point tiles, at the equator.
-const METRES_PER_POINT_AT_ZOOM_0 = 78_271.5;
+const METERS_PER_POINT_AT_ZOOM_0 = 78_271.5;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Keeps each point that is drawn at least `spacingPt` from every earlier kept point at `zoom`. */
@@ -13,10 +13,10 @@ export const selectSpacedPoints = <T extends Coordinates>(
 ): T[] => {
   const spacedPoints: T[] = [];
   for (const point of points) {
-    const metresPerPoint =
-      (METRES_PER_POINT_AT_ZOOM_0 * Math.cos(point.lat * RADIANS_PER_DEGREE)) / 2 ** zoom;
-    const spacingMetres = spacingPt * metresPerPoint;
-    if (spacedPoints.every((other) => calculateDistanceMetres(point, other) >= spacingMetres)) {
+    const metersPerPoint =
+      (METERS_PER_POINT_AT_ZOOM_0 * Math.cos(point.lat * RADIANS_PER_DEGREE)) / 2 ** zoom;
+    const spacingMeters = spacingPt * metersPerPoint;
+    if (spacedPoints.every((other) => calculateDistanceMeters(point, other) >= spacingMeters)) {
       spacedPoints.push(point);
     }
   }

@@ -9,7 +9,7 @@ import { type ColorUsage, groupSwatchesByHue } from "@/domain/palette/hue-bucket
 import { MEDIA, type Medium } from "@/domain/records/medium";
 import type { Session } from "@/domain/records/session";
 import type { LocalDate } from "@/domain/records/synced-record";
-import { normaliseTheme } from "@/domain/sessions/themes";
+import { normalizeTheme } from "@/domain/sessions/themes";
 import { filterByPeriod, listRecentPeriods } from "@/domain/time/period";
 import { sumMinutesByTimeOfDay, TIMES_OF_DAY, type TimeOfDay } from "@/domain/time/time-of-day";
 
@@ -58,7 +58,7 @@ const rankColors = (sessions: InsightSession[]): ColorUsage[] => {
 const rankThemes = (sessions: InsightSession[]): ThemeUsage[] => {
   const counts = countBy(
     sessions.flatMap((session) => session.themes),
-    normaliseTheme,
+    normalizeTheme,
   );
   const usages = Object.entries(counts).map(([theme, sessionCount]) => ({ theme, sessionCount }));
   return orderBy(usages, ["sessionCount", "theme"], ["desc", "asc"]).slice(0, TOP_THEME_COUNT);

@@ -11,7 +11,7 @@ import type { InsightSession } from "./insights";
 
 export type CalendarDay = {
   date: LocalDate;
-  /** "outside" pads the first and last week with days of the neighbouring months. */
+  /** "outside" pads the first and last week with days of the neighboring months. */
   state: "outside" | "locked" | "visible";
   /** The longest session of a visible day. */
   session?: InsightSession;

@@ -2,7 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { getPosition, getTimes, type SunTimes } from "suncalc";
 import type { Coordinates } from "@/domain/records/spot";
 
-// The apparent altitude of the sun's centre at suncalc's sunrise and sunset.
+// The apparent altitude of the sun's center at suncalc's sunrise and sunset.
 const HORIZON_ALTITUDE_DEGREES = -0.35;
 
 const LIGHT_EVENT_NAMES = ["sunrise", "goldenHourEnd", "goldenHourStart", "sunset"] as const;

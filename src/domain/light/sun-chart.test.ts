@@ -6,7 +6,7 @@ import { buildSunChart } from "./sun-chart";
 const buildChart = (coordinates: Coordinates, now: Date) =>
   buildSunChart(coordinates, calculateDaylight(coordinates, now), now);
 
-it("puts the sun at the top centre at solar noon", () => {
+it("puts the sun at the top center at solar noon", () => {
   const chart = buildChart({ lat: 51.5, lng: 0 }, new Date("2027-06-21T12:02:00Z"));
 
   expect(chart?.sun).toEqual({ x: expect.closeTo(0.5), y: expect.closeTo(1) });

@@ -42,12 +42,12 @@ const calculateMeanColor = ({ r, g, b, swatchCount }: ChannelSums): string =>
 
 /** Returns the buckets that have swatches, in hue order with neutrals last. */
 export const groupSwatchesByHue = (swatches: string[]): ColorUsage[] => {
-  // Running sums, because holding every parsed colour of a long history slows garbage collection.
+  // Running sums, because holding every parsed color of a long history slows garbage collection.
   const sumsByBucket = new Map<HueBucket, ChannelSums>();
   for (const swatch of swatches) {
     const color = parseHex(swatch);
     if (color === undefined) {
-      throw new Error(`swatch "${swatch}" is not a hexadecimal colour`);
+      throw new Error(`swatch "${swatch}" is not a hexadecimal color`);
     }
     const bucket = getHueBucket(color);
     const sums = sumsByBucket.get(bucket) ?? { r: 0, g: 0, b: 0, swatchCount: 0 };

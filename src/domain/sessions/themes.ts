@@ -4,12 +4,12 @@ import { MAX_THEME_COUNT, MAX_THEME_LENGTH } from "@/domain/records/session";
 export type ThemesError = "tooLong" | "tooMany";
 
 /** Themes are stored in this form, so "Trees", "trees " and "TREES" are one theme. */
-export const normaliseTheme = (theme: string): string =>
+export const normalizeTheme = (theme: string): string =>
   theme.normalize("NFC").trim().replace(/\s+/g, " ").toLowerCase();
 
 /** `text` is one theme, or several separated by commas or written as hashtags. */
 export const addThemes = (themes: string[], text: string): string[] =>
-  uniq([...themes, ...text.split(/[,\n]|(?:^|\s)#/)].map(normaliseTheme)).filter(
+  uniq([...themes, ...text.split(/[,\n]|(?:^|\s)#/)].map(normalizeTheme)).filter(
     (theme) => theme !== "",
   );
 

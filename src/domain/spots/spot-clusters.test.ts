@@ -6,7 +6,7 @@ import { createSpotIndex } from "./spot-clusters";
 const ORIGIN = { lat: 38.71, lng: -9.14 };
 const CITY_BOUNDS = { north: 38.73, south: 38.69, east: -9.12, west: -9.16 };
 
-const buildNeighbours = () => [
+const buildNeighbors = () => [
   buildSpotSummary({ name: "Quay", ...ORIGIN }),
   buildSpotSummary({ name: "Steps", ...offsetCoordinates(ORIGIN, 100) }),
 ];
@@ -15,7 +15,7 @@ it.each([
   [15, [2]],
   [16, [1, 1]],
 ])("at zoom %d groups two spots 100 m apart as %j", (zoom, expectedCounts) => {
-  const clusters = createSpotIndex(buildNeighbours()).listClusters(CITY_BOUNDS, zoom);
+  const clusters = createSpotIndex(buildNeighbors()).listClusters(CITY_BOUNDS, zoom);
 
   expect(clusters.map(({ spotCount }) => spotCount)).toEqual(expectedCounts);
 });

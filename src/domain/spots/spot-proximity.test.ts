@@ -4,15 +4,15 @@ import { excludeSavedPlaces, findAutoSpot, findMergeCandidate } from "./spot-pro
 
 const ORIGIN = { lat: 38.71, lng: -9.14 };
 
-const buildSpotAt = (distanceMetres: number, name = "Harbour wall") =>
-  buildSpot({ name, ...offsetCoordinates(ORIGIN, distanceMetres) });
+const buildSpotAt = (distanceMeters: number, name = "Harbour wall") =>
+  buildSpot({ name, ...offsetCoordinates(ORIGIN, distanceMeters) });
 
 describe("findAutoSpot", () => {
   it.each([
     [150, "Harbour wall"],
     [151, undefined],
-  ])("at %d m proposes %p", (distanceMetres, expectedName) => {
-    expect(findAutoSpot([buildSpotAt(distanceMetres)], ORIGIN)?.name).toBe(expectedName);
+  ])("at %d m proposes %p", (distanceMeters, expectedName) => {
+    expect(findAutoSpot([buildSpotAt(distanceMeters)], ORIGIN)?.name).toBe(expectedName);
   });
 
   it("proposes the nearest of several spots in range", () => {
@@ -26,8 +26,8 @@ describe("findMergeCandidate", () => {
   it.each([
     [30, "Harbour wall"],
     [31, undefined],
-  ])("at %d m finds %p", (distanceMetres, expectedName) => {
-    expect(findMergeCandidate([buildSpotAt(distanceMetres)], ORIGIN)?.name).toBe(expectedName);
+  ])("at %d m finds %p", (distanceMeters, expectedName) => {
+    expect(findMergeCandidate([buildSpotAt(distanceMeters)], ORIGIN)?.name).toBe(expectedName);
   });
 });
 
@@ -37,8 +37,8 @@ describe("excludeSavedPlaces", () => {
   it.each([
     [50, 0],
     [51, 1],
-  ])("with a spot %d m away keeps %d places", (distanceMetres, expectedCount) => {
-    expect(excludeSavedPlaces(places, [buildSpotAt(distanceMetres)])).toHaveLength(expectedCount);
+  ])("with a spot %d m away keeps %d places", (distanceMeters, expectedCount) => {
+    expect(excludeSavedPlaces(places, [buildSpotAt(distanceMeters)])).toHaveLength(expectedCount);
   });
 
   it("hides a saved place after its spot's pin was moved away", () => {

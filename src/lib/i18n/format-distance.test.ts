@@ -7,8 +7,8 @@ it.each([
   [1240, "1.2 km"],
   [26_600, "27 km"],
   [11_140_000, "11,140 km"],
-])("formats %d m in metric units as %s", (distanceMetres, expectedText) => {
-  expect(formatDistance(distanceMetres, "metric")).toBe(expectedText);
+])("formats %d m in metric units as %s", (distanceMeters, expectedText) => {
+  expect(formatDistance(distanceMeters, "metric")).toBe(expectedText);
 });
 
 it.each([
@@ -16,6 +16,6 @@ it.each([
   [305, "0.2 mi"],
   [3000, "1.9 mi"],
   [26_600, "17 mi"],
-])("formats %d m in imperial units as %s", (distanceMetres, expectedText) => {
-  expect(formatDistance(distanceMetres, "imperial")).toBe(expectedText);
+])("formats %d m in imperial units as %s", (distanceMeters, expectedText) => {
+  expect(formatDistance(distanceMeters, "imperial")).toBe(expectedText);
 });

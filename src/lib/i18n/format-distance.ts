@@ -4,35 +4,35 @@ import type { UnitSystem } from "@/domain/records/profile";
 import { formatNumber } from "./format-number";
 import { i18n } from "./i18n";
 
-const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+const METERS_PER_MILE = 1609.344;
 const MAX_DISTANCE_WITH_DECIMAL = 10;
 
 const DISTANCE_SCALES = {
   metric: {
-    smallUnit: "metres",
-    smallUnitMetres: 1,
-    largeUnit: "kilometres",
-    largeUnitMetres: 1000,
+    smallUnit: "meters",
+    smallUnitMeters: 1,
+    largeUnit: "kilometers",
+    largeUnitMeters: 1000,
   },
   imperial: {
     smallUnit: "feet",
-    smallUnitMetres: METRES_PER_FOOT,
+    smallUnitMeters: METERS_PER_FOOT,
     largeUnit: "miles",
-    largeUnitMetres: METRES_PER_MILE,
+    largeUnitMeters: METERS_PER_MILE,
   },
 } as const;
 
 const SMALL_UNIT_LIMIT = 1000;
 
 /** "460 m", "1.2 km" or "27 km": no more digits than a phone's position can support. */
-export const formatDistance = (distanceMetres: number, unitSystem: UnitSystem): string => {
-  const { smallUnit, smallUnitMetres, largeUnit, largeUnitMetres } = DISTANCE_SCALES[unitSystem];
-  const smallValue = round(distanceMetres / smallUnitMetres, -1);
+export const formatDistance = (distanceMeters: number, unitSystem: UnitSystem): string => {
+  const { smallUnit, smallUnitMeters, largeUnit, largeUnitMeters } = DISTANCE_SCALES[unitSystem];
+  const smallValue = round(distanceMeters / smallUnitMeters, -1);
   if (smallValue < SMALL_UNIT_LIMIT) {
     return i18n.t(`map.units.${smallUnit}`, { value: formatNumber(smallValue) });
   }
-  const largeValue = distanceMetres / largeUnitMetres;
+  const largeValue = distanceMeters / largeUnitMeters;
   const value = formatNumber(
     largeValue > MAX_DISTANCE_WITH_DECIMAL ? round(largeValue) : largeValue,
   );

@@ -19,8 +19,8 @@ export const findPreciseCoordinates = async ({
     return null;
   }
   try {
-    const { lat, lng, accuracyMetres } = await readPosition(location);
-    return isApproximateAccuracy(accuracyMetres) ? null : { lat, lng };
+    const { lat, lng, accuracyMeters } = await readPosition(location);
+    return isApproximateAccuracy(accuracyMeters) ? null : { lat, lng };
   } catch {
     // Having no position is an expected result: indoors, or with location services turned off.
     return null;

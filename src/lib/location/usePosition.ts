@@ -45,7 +45,7 @@ export const usePosition = ({
 
   const getStatus = (): PositionStatus => {
     if (position !== null) {
-      return isApproximateAccuracy(position.accuracyMetres) ? "approximate" : "precise";
+      return isApproximateAccuracy(position.accuracyMeters) ? "approximate" : "precise";
     }
     if (permissionStatus !== undefined && !isGranted) {
       return "denied";

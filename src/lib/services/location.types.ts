@@ -2,7 +2,7 @@ import type { Coordinates } from "@/domain/records/spot";
 
 export type Position = Coordinates & {
   /** Large when the user allows only an approximate location; null when it is unknown. */
-  accuracyMetres: number | null;
+  accuracyMeters: number | null;
 };
 
 export type LocationService = {

@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from "react";
 import type { MapBounds } from "@/domain/geo/bounds";
 import type { Coordinates } from "@/domain/records/spot";
 
-export type MapCamera = { centre: Coordinates; zoom: number };
+export type MapCamera = { center: Coordinates; zoom: number };
 
 export type MapViewport = MapCamera & { bounds: MapBounds };
 

@@ -18,7 +18,7 @@ export const useAddSpot = (): AddSpot => {
     }
     router.navigate({
       pathname: "/spots/new",
-      params: camera && { ...camera.centre, zoom: camera.zoom },
+      params: camera && { ...camera.center, zoom: camera.zoom },
     });
     return waitForSpotEditor();
   };

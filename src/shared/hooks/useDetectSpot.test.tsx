@@ -8,7 +8,7 @@ const spots = [buildSpot(CENTRAL_LISBON)];
 
 it.each([
   ["is denied", { permission: "denied" }],
-  ["is approximate", { accuracyMetres: 2000 }],
+  ["is approximate", { accuracyMeters: 2000 }],
   ["fails", { locationOutcome: "failure" }],
   ["never settles", { locationOutcome: "pending" }],
 ] as const)("proposes no spot when location %s", async (_description, options) => {

@@ -46,7 +46,7 @@ export const PreviewMapView = ({
     const { lat, lng } = source.getCenter();
     const [[west, south], [east, north]] = source.getBounds().toArray();
     const bounds = { north, south, east, west };
-    onViewportChange({ centre: { lat, lng }, zoom: source.getZoom(), bounds }, isUserGesture);
+    onViewportChange({ center: { lat, lng }, zoom: source.getZoom(), bounds }, isUserGesture);
   });
 
   const reportPress = useEffectEvent((): void => onPress?.());
@@ -55,7 +55,7 @@ export const PreviewMapView = ({
     (container: HTMLElement): MapLibreMap =>
       new MapLibreMap({
         container,
-        center: initialCamera.centre,
+        center: initialCamera.center,
         zoom: initialCamera.zoom,
         attributionControl: false,
         dragRotate: false,
@@ -85,13 +85,13 @@ export const PreviewMapView = ({
   }, [map, styleJson]);
 
   useImperativeHandle(ref, () => ({
-    moveCamera: ({ centre, zoom }, padding = NO_PADDING) => {
+    moveCamera: ({ center, zoom }, padding = NO_PADDING) => {
       // maplibre-gl keeps `padding` and adds it to that of a later fitBounds; `offset` applies once.
       const offset: [number, number] = [
         (padding.left - padding.right) / 2,
         (padding.top - padding.bottom) / 2,
       ];
-      mapRef.current?.easeTo({ center: centre, zoom, offset, duration: CAMERA_ANIMATION_MS });
+      mapRef.current?.easeTo({ center: center, zoom, offset, duration: CAMERA_ANIMATION_MS });
     },
     fitBounds: ({ west, south, east, north }, padding) => {
       mapRef.current?.fitBounds([west, south, east, north], {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { MEDIA } from "@/domain/records/medium";
-import { normaliseTheme } from "@/domain/sessions/themes";
+import { normalizeTheme } from "@/domain/sessions/themes";
 import { SessionListScreen } from "@/pages/sessions/screens/SessionListScreen";
 
 export default function SessionListRoute(): ReactElement {
@@ -17,7 +17,7 @@ export default function SessionListRoute(): ReactElement {
         searchText: "",
         medium: MEDIA.find((name) => name === medium) ?? null,
         spotId: spotId || null,
-        theme: theme ? normaliseTheme(theme) : null,
+        theme: theme ? normalizeTheme(theme) : null,
       }}
     />
   );

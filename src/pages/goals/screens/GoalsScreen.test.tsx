@@ -28,7 +28,7 @@ it("shows what is left of a goal and the daily pace", async () => {
   expect(screen.getByText("75 min to go · about 38 a day")).toBeOnTheScreen();
 });
 
-it("summarises the last eight periods", async () => {
+it("summarizes the last eight periods", async () => {
   await renderApp("/goals", {
     goals: [buildGoal({ target: 1 })],
     sessions: buildSessionsOn(["2027-04-18", "2027-04-19", "2027-06-11"]),

@@ -50,7 +50,7 @@ it("leads each card with its finding from the last 30 days for a free user", asy
   ]);
 });
 
-it("describes the colour chart in text", async () => {
+it("describes the color chart in text", async () => {
   await openInsights();
 
   expect(screen.getByLabelText("Azure 67%, Red 33%")).toBeOnTheScreen();

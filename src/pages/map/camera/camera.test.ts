@@ -1,17 +1,17 @@
-import { getVisibleCentre } from "./camera";
+import { getVisibleCenter } from "./camera";
 
 const VIEWPORT = {
-  centre: { lat: 39, lng: 181 },
+  center: { lat: 39, lng: 181 },
   zoom: 8,
   bounds: { north: 40, south: 38, east: 182, west: 180 },
 };
 
-it("finds the centre of the map that a sheet leaves uncovered", () => {
+it("finds the center of the map that a sheet leaves uncovered", () => {
   const padding = { top: 0, right: 0, bottom: 400, left: 0 };
 
-  expect(getVisibleCentre(VIEWPORT, 800, padding).lat).toBe(39.5);
+  expect(getVisibleCenter(VIEWPORT, 800, padding).lat).toBe(39.5);
 });
 
 it("gives a valid longitude after a pan across the antimeridian", () => {
-  expect(getVisibleCentre(VIEWPORT, 800, undefined).lng).toBe(-179);
+  expect(getVisibleCenter(VIEWPORT, 800, undefined).lng).toBe(-179);
 });

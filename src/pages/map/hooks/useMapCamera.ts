@@ -7,7 +7,7 @@ import type {
   MapViewHandle,
   MapViewport,
 } from "@/lib/services/map-view.types";
-import { buildCamera, getDefaultCamera, NEIGHBOURHOOD_ZOOM } from "../camera/camera";
+import { buildCamera, getDefaultCamera, NEIGHBORHOOD_ZOOM } from "../camera/camera";
 import { useSettledPosition } from "./useSettledPosition";
 
 type MapCameraOptions = {
@@ -21,7 +21,7 @@ export type MapCameraControl = {
   initialCamera: MapCamera;
   /** Stops the camera from following the user, after they chose where to look. */
   stopFollowing: () => void;
-  moveCamera: (centre: Coordinates, zoom: number, padding?: MapPadding) => void;
+  moveCamera: (center: Coordinates, zoom: number, padding?: MapPadding) => void;
   fitBounds: MapViewHandle["fitBounds"];
 };
 
@@ -34,7 +34,7 @@ export const useMapCamera = ({ spots, position, viewport }: MapCameraOptions): M
 
   useEffect(() => {
     if (settledPosition !== null && isFollowingRef.current) {
-      mapRef.current?.moveCamera(buildCamera(settledPosition, NEIGHBOURHOOD_ZOOM));
+      mapRef.current?.moveCamera(buildCamera(settledPosition, NEIGHBORHOOD_ZOOM));
     }
   }, [settledPosition]);
 
@@ -46,9 +46,9 @@ export const useMapCamera = ({ spots, position, viewport }: MapCameraOptions): M
     mapRef,
     initialCamera,
     stopFollowing,
-    moveCamera: (centre, zoom, padding) => {
+    moveCamera: (center, zoom, padding) => {
       stopFollowing();
-      mapRef.current?.moveCamera(buildCamera(centre, zoom), padding);
+      mapRef.current?.moveCamera(buildCamera(center, zoom), padding);
     },
     fitBounds: (bounds, padding) => {
       stopFollowing();

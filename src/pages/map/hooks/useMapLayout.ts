@@ -53,7 +53,7 @@ export const useMapLayout = (): MapLayout => {
         nearbySheetHeight + (isShort ? CREDIT_HEIGHT + PIN_CLEARANCE : MIN_VISIBLE_MAP_HEIGHT),
     },
     placePadding: { ...sidePadding, top: toolbarBottom, bottom: detailSheetHeight + CREDIT_HEIGHT },
-    // A spot's pin stands above its position, while a place's is centred on it.
+    // A spot's pin stands above its position, while a place's is centered on it.
     spotPadding: {
       ...sidePadding,
       top: toolbarBottom + 2 * PIN_CLEARANCE,

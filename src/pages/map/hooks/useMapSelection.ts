@@ -6,7 +6,7 @@ import type { Place } from "@/lib/api/generated/types.gen";
 import { findSpot } from "@/lib/database/repositories/spot-repository";
 import type { MapPadding } from "@/lib/services/map-view.types";
 import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
-import { NEIGHBOURHOOD_ZOOM, STREET_ZOOM } from "../camera/camera";
+import { NEIGHBORHOOD_ZOOM, STREET_ZOOM } from "../camera/camera";
 import type { MapSelection } from "../components/selection-sheet/SelectionSheet";
 import type { MapCameraControl } from "./useMapCamera";
 import type { MapLayout } from "./useMapLayout";
@@ -75,7 +75,7 @@ export const useMapSelection = ({
     selectPlace: (place) => {
       setSelection({ type: "place", place });
       setSelectedPlaceId(place.id);
-      moveCamera(place, Math.max(zoom, NEIGHBOURHOOD_ZOOM), placePadding);
+      moveCamera(place, Math.max(zoom, NEIGHBORHOOD_ZOOM), placePadding);
     },
     selectCluster: ({ clusterId, coordinates, leadSpot }, padding) => {
       if (clusterId === null) {

@@ -10,25 +10,25 @@ import type { Place, PlaceType } from "@/lib/api/generated/types.gen";
 import { usePosition } from "@/lib/location/usePosition";
 import { useSettledPosition } from "./useSettledPosition";
 
-export const NEARBY_RADIUS_METRES = 3000;
+export const NEARBY_RADIUS_METERS = 3000;
 
 type NearbySearchOptions = {
   isEnabled: boolean;
   spots: Spot[];
   /** Called once for each search that completes. */
-  onResults: (centre: Coordinates, places: Place[]) => void;
+  onResults: (center: Coordinates, places: Place[]) => void;
 };
 
 export type NearbySearch = {
   /** Null until the user's position is known or an area is chosen. */
-  centre: Coordinates | null;
-  /** Nearest to `centre` first, without the saved ones. Undefined while loading and on failure. */
+  center: Coordinates | null;
+  /** Nearest to `center` first, without the saved ones. Undefined while loading and on failure. */
   places: Place[] | undefined;
   failure: "network" | "server" | "position" | null;
   placeType: PlaceType | undefined;
   setPlaceType: (placeType: PlaceType | undefined) => void;
   /** Null searches around the user. */
-  setAreaCentre: (centre: Coordinates | null) => void;
+  setAreaCenter: (center: Coordinates | null) => void;
   retry: () => void;
 };
 
@@ -40,14 +40,14 @@ export const useNearbySearch = ({
   const { api } = useAccount();
   const { status, position, refreshPosition } = usePosition();
   const settledPosition = useSettledPosition(position);
-  const [areaCentre, setAreaCentre] = useState<Coordinates | null>(null);
+  const [areaCenter, setAreaCenter] = useState<Coordinates | null>(null);
   const [placeType, setPlaceType] = useState<PlaceType>();
-  const centre = isEnabled ? (areaCentre ?? settledPosition) : null;
+  const center = isEnabled ? (areaCenter ?? settledPosition) : null;
 
-  const query = centre && {
-    lat: centre.lat,
-    lng: centre.lng,
-    radius: NEARBY_RADIUS_METRES,
+  const query = center && {
+    lat: center.lat,
+    lng: center.lng,
+    radius: NEARBY_RADIUS_METERS,
     type: placeType,
   };
   const { data, error, refetch } = useQuery({
@@ -58,17 +58,17 @@ export const useNearbySearch = ({
     staleTime: millisecondsInHour,
   });
 
-  const reportResults = useEffectEvent((resultCentre: Coordinates, foundPlaces: Place[]): void =>
-    onResults(resultCentre, excludeSavedPlaces(foundPlaces, spots)),
+  const reportResults = useEffectEvent((resultCenter: Coordinates, foundPlaces: Place[]): void =>
+    onResults(resultCenter, excludeSavedPlaces(foundPlaces, spots)),
   );
   useEffect(() => {
-    if (centre && data) {
-      reportResults(centre, data);
+    if (center && data) {
+      reportResults(center, data);
     }
-  }, [centre, data]);
+  }, [center, data]);
 
   const getFailure = (): NearbySearch["failure"] => {
-    if (centre === null) {
+    if (center === null) {
       return status === "unavailable" ? "position" : null;
     }
     if (error === null || data !== undefined) {
@@ -78,12 +78,12 @@ export const useNearbySearch = ({
   };
 
   return {
-    centre,
+    center,
     places: data && excludeSavedPlaces(data, spots),
     failure: getFailure(),
     placeType,
     setPlaceType,
-    setAreaCentre,
-    retry: () => void (centre === null ? refreshPosition() : refetch()),
+    setAreaCenter,
+    retry: () => void (center === null ? refreshPosition() : refetch()),
   };
 };

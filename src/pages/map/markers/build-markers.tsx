@@ -11,7 +11,7 @@ import { PositionDot } from "../components/position-dot/PositionDot";
 import { SpotPin } from "../components/spot-pin/SpotPin";
 
 export const buildPositionMarker = (position: Position): MapMarker => {
-  const precision = isApproximateAccuracy(position.accuracyMetres) ? "approximate" : "precise";
+  const precision = isApproximateAccuracy(position.accuracyMeters) ? "approximate" : "precise";
   return {
     id: "position",
     coordinates: position,

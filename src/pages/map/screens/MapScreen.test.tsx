@@ -15,14 +15,14 @@ const VISITS = [
 ];
 const RECORDS = { spots: [HARBOUR_WALL], sessions: VISITS };
 
-const buildNeighbour = (distanceMetres: number) =>
-  buildSpot({ name: "Steps", ...offsetCoordinates(HARBOUR_WALL, distanceMetres) });
+const buildNeighbor = (distanceMeters: number) =>
+  buildSpot({ name: "Steps", ...offsetCoordinates(HARBOUR_WALL, distanceMeters) });
 
 describe("camera and location", () => {
-  it("centres on the user", async () => {
+  it("centers on the user", async () => {
     const { services } = await renderMapApp("/map", RECORDS);
 
-    expect(services.map.cameraMoves.at(-1)?.centre).toEqual(CENTRAL_LISBON);
+    expect(services.map.cameraMoves.at(-1)?.center).toEqual(CENTRAL_LISBON);
   });
 
   it("shows the world with neither a position nor a spot", async () => {
@@ -49,7 +49,7 @@ describe("camera and location", () => {
 
     await pressControl("tab", "Map");
 
-    expect(services.map.cameraMoves.at(-1)?.centre).toEqual({ lat: 41.14, lng: -8.61 });
+    expect(services.map.cameraMoves.at(-1)?.center).toEqual({ lat: 41.14, lng: -8.61 });
   });
 
   it("shows the pins while the position request never settles", async () => {
@@ -75,7 +75,7 @@ describe("camera and location", () => {
   });
 
   it("says when the position is approximate", async () => {
-    await renderMapApp("/map", { accuracyMetres: 2000 });
+    await renderMapApp("/map", { accuracyMeters: 2000 });
 
     expect(screen.getByText("Your position is approximate")).toBeOnTheScreen();
   });
@@ -126,7 +126,7 @@ describe("pins", () => {
   );
 
   it("splits a cluster when it is pressed", async () => {
-    await renderMapApp("/map", { spots: [HARBOUR_WALL, buildNeighbour(100)] });
+    await renderMapApp("/map", { spots: [HARBOUR_WALL, buildNeighbor(100)] });
 
     await pressButton("2 spots");
 
@@ -134,7 +134,7 @@ describe("pins", () => {
   });
 
   it("offers a choice between spots that no zoom separates", async () => {
-    await renderMapApp("/map", { spots: [HARBOUR_WALL, buildNeighbour(0)] });
+    await renderMapApp("/map", { spots: [HARBOUR_WALL, buildNeighbor(0)] });
 
     await pressButton("2 spots");
     await pressButton(/Harbour wall/);

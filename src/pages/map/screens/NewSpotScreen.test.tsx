@@ -62,7 +62,7 @@ it("keeps the typed name while the pin is moved", async () => {
 });
 
 it("asks for a pin instead of using an approximate position", async () => {
-  await renderMapApp("/spots/new", { accuracyMetres: 2000 });
+  await renderMapApp("/spots/new", { accuracyMeters: 2000 });
 
   await saveSpotNamed("Tram stop");
 

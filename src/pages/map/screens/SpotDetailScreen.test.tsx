@@ -85,7 +85,7 @@ it("shows the spot on the map", async () => {
   await pressButton("Show on my map");
 
   await screen.findByRole("button", { name: "View spot" });
-  expect(services.map.cameraMoves.at(-1)?.centre).toEqual({ lat: 41.14, lng: -8.61 });
+  expect(services.map.cameraMoves.at(-1)?.center).toEqual({ lat: 41.14, lng: -8.61 });
 });
 
 it("keeps the spot when its deletion is cancelled", async () => {

@@ -80,7 +80,7 @@ it("saves the detected spot with the session", async () => {
 it("keeps the user's choice of no spot when the position arrives later", async () => {
   const { services } = await renderApp("/", { spots: [spot] });
   services.location.getCurrentPosition = () =>
-    new Promise((resolve) => setTimeout(() => resolve({ ...spot, accuracyMetres: 10 }), 5000));
+    new Promise((resolve) => setTimeout(() => resolve({ ...spot, accuracyMeters: 10 }), 5000));
   await pressButton("Start session");
 
   await pressButton("Spot: No spot");

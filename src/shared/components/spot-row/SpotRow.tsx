@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { calculateDistanceMetres } from "@/domain/geo/geodesy";
+import { calculateDistanceMeters } from "@/domain/geo/geodesy";
 import type { Coordinates } from "@/domain/records/spot";
 import type { SpotSummary } from "@/domain/spots/spot-summary";
 import { formatDistance } from "@/lib/i18n/format-distance";
@@ -41,7 +41,7 @@ export const SpotRow = ({
       </View>
       {position && (
         <Text variant="metadata" color="textSecondary">
-          {formatDistance(calculateDistanceMetres(position, spot), unitSystem)}
+          {formatDistance(calculateDistanceMeters(position, spot), unitSystem)}
         </Text>
       )}
       {children}

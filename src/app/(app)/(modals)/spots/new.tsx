@@ -9,7 +9,7 @@ const cameraParamsSchema = z
     lng: z.coerce.number().min(-180).max(180),
     zoom: z.coerce.number(),
   })
-  .transform(({ zoom, ...centre }) => ({ centre, zoom }));
+  .transform(({ zoom, ...center }) => ({ center, zoom }));
 
 export default function NewSpotRoute(): ReactElement {
   return <NewSpotScreen pinCamera={cameraParamsSchema.safeParse(useLocalSearchParams()).data} />;

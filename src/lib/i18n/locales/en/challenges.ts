@@ -1,4 +1,4 @@
-import { colourChallenges } from "./challenge-catalogue/colour";
+import { colorChallenges } from "./challenge-catalogue/colour";
 import { compositionChallenges } from "./challenge-catalogue/composition";
 import { edgesChallenges } from "./challenge-catalogue/edges";
 import { lightChallenges } from "./challenge-catalogue/light";
@@ -58,7 +58,7 @@ export const challenges = {
   },
   catalogue: {
     ...valueChallenges,
-    ...colourChallenges,
+    ...colorChallenges,
     ...compositionChallenges,
     ...lineChallenges,
     ...perspectiveChallenges,

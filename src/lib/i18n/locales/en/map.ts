@@ -1,7 +1,7 @@
 export const map = {
   units: {
-    metres: "{{value}} m",
-    kilometres: "{{value}} km",
+    meters: "{{value}} m",
+    kilometers: "{{value}} km",
     feet: "{{value}} ft",
     miles: "{{value}} mi",
   },
@@ -40,7 +40,7 @@ export const map = {
   },
   location: {
     enable: "Enable location for nearby places",
-    centre: "Go to my position",
+    center: "Go to my position",
     unavailable: "Your position could not be found. Check that location is switched on.",
     approximate: {
       title: "Your position is approximate",

@@ -25,15 +25,15 @@ export const CalendarCard = ({ sessions, unlockedFrom }: CalendarCardProps): Rea
   const { requirePremium } = usePremiumGate();
   const [month, setMonth] = useState(() => getPeriod("month", today));
   const weeks = buildCalendarWeeks(sessions, month, unlockedFrom);
-  const practisedDayCount = weeks.flat().filter((day) => day.session).length;
+  const practicedDayCount = weeks.flat().filter((day) => day.session).length;
   const finding =
     month.startDate < unlockedFrom
       ? t("insights.calendar.partialFinding", {
-          count: practisedDayCount,
+          count: practicedDayCount,
           date: formatDate(unlockedFrom, "dayMonth"),
         })
       : t("insights.calendar.finding", {
-          count: practisedDayCount,
+          count: practicedDayCount,
           month: formatDate(month.startDate, "month"),
         });
 

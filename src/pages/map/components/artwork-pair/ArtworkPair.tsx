@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COMPARISON_SIDES, type VisitPair } from "@/domain/spots/spot-visits";
 import { getSessionDate } from "@/domain/time/local-date";
-import { formatShortDate } from "@/lib/i18n/format-session-date";
+import { formatShortDate } from "@/lib/i18n/format-date";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { useToday } from "@/shared/hooks/useToday";
 import { Text } from "@/shared/ui/text/Text";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { calculateDistanceMetres } from "@/domain/geo/geodesy";
+import { calculateDistanceMeters } from "@/domain/geo/geodesy";
 import { calculateDaylight, findSunPosition } from "@/domain/light/daylight";
 import { buildSunChart } from "@/domain/light/sun-chart";
 import type { Coordinates } from "@/domain/records/spot";
@@ -15,7 +15,7 @@ import { SPACING } from "@/theme/layout.constant";
 import { SunChart } from "../sun-chart/SunChart";
 
 // Further than this from the user, a place may be in another time zone than their phone.
-const SAME_TIME_ZONE_RADIUS_METRES = 50_000;
+const SAME_TIME_ZONE_RADIUS_METERS = 50_000;
 
 const EVENT_COLUMNS = [
   { name: "sunrise", align: undefined },
@@ -32,7 +32,7 @@ export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactE
   const chart = buildSunChart(coordinates, daylight, now);
   const isNearUser =
     position !== null &&
-    calculateDistanceMetres(position, coordinates) <= SAME_TIME_ZONE_RADIUS_METRES;
+    calculateDistanceMeters(position, coordinates) <= SAME_TIME_ZONE_RADIUS_METERS;
   const columns = EVENT_COLUMNS.flatMap((column) => {
     const time = daylight[column.name];
     return time ? [{ ...column, time }] : [];

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { calculateBearing, calculateDistanceMetres } from "@/domain/geo/geodesy";
+import { calculateBearing, calculateDistanceMeters } from "@/domain/geo/geodesy";
 import type { Coordinates, Spot } from "@/domain/records/spot";
 import { formatBearing, formatDistance } from "@/lib/i18n/format-distance";
 import { usePosition } from "@/lib/location/usePosition";
@@ -9,7 +9,7 @@ import { useProfile } from "@/lib/settings/user-settings";
 import { Text } from "@/shared/ui/text/Text";
 
 // Closer than this, a phone's position is too rough to give a direction.
-const MIN_DIRECTION_DISTANCE_METRES = 25;
+const MIN_DIRECTION_DISTANCE_METERS = 25;
 const MAX_LARGE_NAME_LENGTH = 22;
 
 type LocationTitleProps = { location: Pick<Spot, "name" | "type" | "lat" | "lng"> };
@@ -21,12 +21,12 @@ export const LocationTitle = ({ location }: LocationTitleProps): ReactElement =>
   const { position } = usePosition();
 
   const formatRelativePosition = (origin: Coordinates): string => {
-    const distanceMetres = calculateDistanceMetres(origin, location);
-    if (distanceMetres < MIN_DIRECTION_DISTANCE_METRES) {
+    const distanceMeters = calculateDistanceMeters(origin, location);
+    if (distanceMeters < MIN_DIRECTION_DISTANCE_METERS) {
       return t("map.atPosition");
     }
     return t("map.relativePosition", {
-      distance: formatDistance(distanceMetres, unitSystem),
+      distance: formatDistance(distanceMeters, unitSystem),
       direction: formatBearing(calculateBearing(origin, location)),
     });
   };

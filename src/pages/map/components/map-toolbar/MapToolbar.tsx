@@ -63,7 +63,7 @@ export const MapToolbar = ({
       <IconButton icon={Plus} accessibilityLabel={t("spots.add")} isOutlined onPress={onAddSpot} />
       <IconButton
         icon={status === "denied" || status === "unavailable" ? LocateOff : LocateFixed}
-        accessibilityLabel={t("map.location.centre")}
+        accessibilityLabel={t("map.location.center")}
         isOutlined
         onPress={handleLocate}
       />

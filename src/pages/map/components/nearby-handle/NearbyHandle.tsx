@@ -23,7 +23,7 @@ export const NearbyHandle = (): ReactElement => {
   const { t } = useTranslation();
   const now = useCurrentMinute();
   const search = useRequiredContext(NearbySearchContext, "NearbySearchContext");
-  const { centre, places, failure } = search;
+  const { center, places, failure } = search;
   const pendingTitle = t(failure ? "map.nearby.toggle" : "map.nearby.loading");
 
   return (
@@ -33,11 +33,11 @@ export const NearbyHandle = (): ReactElement => {
         <Text role="heading" variant="heading" aria-live="polite">
           {places ? t("map.nearby.placeCount", { count: places.length }) : pendingTitle}
         </Text>
-        {centre && (
+        {center && (
           <View style={styles.light}>
             <Icon icon={Sunset} size={16} color="streak" />
             <Text variant="metadata" color="textSecondary">
-              {formatNextLight(centre, now)}
+              {formatNextLight(center, now)}
             </Text>
           </View>
         )}

@@ -91,7 +91,7 @@ it("moves the map to the place whose row is pressed", async () => {
 
   await pressButton(/about 5 min walk/);
 
-  expect(services.map.cameraMoves.at(-1)?.centre).toEqual({
+  expect(services.map.cameraMoves.at(-1)?.center).toEqual({
     lat: CHAPEL_GREEN.lat,
     lng: CHAPEL_GREEN.lng,
   });

@@ -12,7 +12,7 @@ import { useAddSpot } from "@/shared/hooks/useAddSpot";
 import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
 import { SPACING } from "@/theme/layout.constant";
 import { buildCamera, STREET_ZOOM } from "../../camera/camera";
-import { NEARBY_RADIUS_METRES, type NearbySearch } from "../../hooks/useNearbySearch";
+import { NEARBY_RADIUS_METERS, type NearbySearch } from "../../hooks/useNearbySearch";
 import { NearbyMessage } from "../nearby-message/NearbyMessage";
 
 const SKELETON_ROW_COUNT = 3;
@@ -23,7 +23,7 @@ export const NearbyStatus = ({ search }: { search: NearbySearch }): ReactElement
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
   const addSpot = useAddSpot();
-  const { centre, places, failure, placeType } = search;
+  const { center, places, failure, placeType } = search;
 
   if (failure !== null) {
     return (
@@ -35,7 +35,7 @@ export const NearbyStatus = ({ search }: { search: NearbySearch }): ReactElement
       />
     );
   }
-  if (centre === null || places === undefined) {
+  if (center === null || places === undefined) {
     return (
       <View style={styles.skeleton}>
         {range(SKELETON_ROW_COUNT).map((rowIndex) => (
@@ -54,7 +54,7 @@ export const NearbyStatus = ({ search }: { search: NearbySearch }): ReactElement
     <NearbyMessage
       icon={SearchX}
       title={t("map.nearby.empty.title", {
-        radius: formatDistance(NEARBY_RADIUS_METRES, unitSystem),
+        radius: formatDistance(NEARBY_RADIUS_METERS, unitSystem),
       })}
       message={t(placeType ? "map.nearby.empty.filteredMessage" : "map.nearby.empty.message")}
       action={
@@ -62,7 +62,7 @@ export const NearbyStatus = ({ search }: { search: NearbySearch }): ReactElement
           ? { label: t("map.nearby.empty.showAll"), onPress: () => search.setPlaceType(undefined) }
           : {
               label: t("map.nearby.empty.addSpot"),
-              onPress: () => addSpot(buildCamera(centre, STREET_ZOOM)),
+              onPress: () => addSpot(buildCamera(center, STREET_ZOOM)),
             }
       }
     />

@@ -21,10 +21,10 @@ import { useLocateUser } from "../../hooks/useLocateUser";
 import { useSpotIndex } from "../../hooks/useSpotIndex";
 import { buildClusterMarker, buildPositionMarker } from "../../markers/build-markers";
 import { BaseMapNotice } from "../base-map-notice/BaseMapNotice";
-import { CentrePin } from "../centre-pin/CentrePin";
+import { CenterPin } from "../center-pin/CenterPin";
 import { MapCredit } from "../map-credit/MapCredit";
 
-// Below this zoom one point covers tens of metres, too coarse for the auto-spot radius.
+// Below this zoom one point covers tens of meters, too coarse for the auto-spot radius.
 const MIN_PIN_ZOOM = 11;
 
 type PinPickerProps = {
@@ -54,7 +54,7 @@ export const PinPicker = ({
   const spotIndex = useSpotIndex(otherSpots);
   useAndroidBack(onCancel);
 
-  const { centre, zoom } = viewport ?? initialCamera;
+  const { center, zoom } = viewport ?? initialCamera;
   const isZoomedIn = zoom >= MIN_PIN_ZOOM;
   const clusters = viewport ? spotIndex.listClusters(viewport.bounds, viewport.zoom) : [];
 
@@ -80,7 +80,7 @@ export const PinPicker = ({
           ]}
           onViewportChange={(nextViewport) => setViewport(nextViewport)}
         />
-        <CentrePin spotType={spotType} />
+        <CenterPin spotType={spotType} />
         <View style={styles.overlay}>
           <View style={styles.controls}>
             <View style={styles.notice}>
@@ -88,7 +88,7 @@ export const PinPicker = ({
             </View>
             <IconButton
               icon={LocateFixed}
-              accessibilityLabel={t("map.location.centre")}
+              accessibilityLabel={t("map.location.center")}
               isOutlined
               onPress={moveToPosition}
             />
@@ -103,7 +103,7 @@ export const PinPicker = ({
         <Button
           label={t("spots.editor.confirmPin")}
           isDisabled={!isZoomedIn}
-          onPress={() => onConfirm({ lat: centre.lat, lng: wrapLongitude(centre.lng) })}
+          onPress={() => onConfirm({ lat: center.lat, lng: wrapLongitude(center.lng) })}
         />
       </ScreenFooter>
     </>

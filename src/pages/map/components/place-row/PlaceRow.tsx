@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   calculateBearing,
-  calculateDistanceMetres,
+  calculateDistanceMeters,
   estimateWalkingMinutes,
 } from "@/domain/geo/geodesy";
 import type { Coordinates } from "@/domain/records/spot";
@@ -33,10 +33,10 @@ export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps
   const { unitSystem } = useProfile();
   const styles = useStyles(createStyles);
   const route = position && {
-    distanceMetres: calculateDistanceMetres(position, place),
+    distanceMeters: calculateDistanceMeters(position, place),
     bearing: calculateBearing(position, place),
   };
-  const minutes = route && estimateWalkingMinutes(route.distanceMetres);
+  const minutes = route && estimateWalkingMinutes(route.distanceMeters);
   const typeLabel = t(`spots.types.${place.type}`);
 
   return (
@@ -64,7 +64,7 @@ export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps
             <Icon icon={Navigation2} size={14} color="textSecondary" />
           </View>
           <Text variant="metadata" color="textSecondary">
-            {formatDistance(route.distanceMetres, unitSystem)}
+            {formatDistance(route.distanceMeters, unitSystem)}
           </Text>
         </View>
       )}

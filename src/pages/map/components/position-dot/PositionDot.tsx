@@ -7,7 +7,7 @@ import { BORDER_WIDTH } from "@/theme/layout.constant";
 const DOT_SIZE = 18;
 const HALO_SIZES = { precise: 40, approximate: 96 };
 
-/** The user's position. An approximate one is a wide area with no exact centre. */
+/** The user's position. An approximate one is a wide area with no exact center. */
 export const PositionDot = ({
   precision,
 }: {

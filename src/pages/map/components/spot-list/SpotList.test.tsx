@@ -64,5 +64,5 @@ it("returns to the same view of the map after a loss of connection", async () =>
   act(() => device.services.connectivity.setOnline(true));
   await flushUpdates();
 
-  expect(device.services.map.cameraMoves.at(-1)?.centre).toEqual({ lat: 41.14, lng: -8.61 });
+  expect(device.services.map.cameraMoves.at(-1)?.center).toEqual({ lat: 41.14, lng: -8.61 });
 });

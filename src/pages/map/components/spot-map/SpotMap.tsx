@@ -9,7 +9,7 @@ import { usePosition } from "@/lib/location/usePosition";
 import type { MapViewport } from "@/lib/services/map-view.types";
 import { useServices } from "@/lib/services/ServicesContext";
 import { useAddSpot } from "@/shared/hooks/useAddSpot";
-import { buildCamera, getVisibleCentre, NEIGHBOURHOOD_ZOOM } from "../../camera/camera";
+import { buildCamera, getVisibleCenter, NEIGHBORHOOD_ZOOM } from "../../camera/camera";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { useMapCamera } from "../../hooks/useMapCamera";
 import { useMapLayout } from "../../hooks/useMapLayout";
@@ -22,7 +22,7 @@ import { MapToolbar } from "../map-toolbar/MapToolbar";
 import { NearbySheet } from "../nearby-sheet/NearbySheet";
 import { SelectionSheet } from "../selection-sheet/SelectionSheet";
 
-// Framing every result would shrink a dense city centre until its pins overlap.
+// Framing every result would shrink a dense city center until its pins overlap.
 const FRAMED_PLACE_COUNT = 6;
 
 type SpotMapProps = {
@@ -62,40 +62,40 @@ export const SpotMap = ({
   const { selection, selectedPlaceId, setSelection, selectPlace, selectCluster, revealSpot } =
     useMapSelection({ spotIndex, zoom, layout, linkedSpotId, moveCamera });
   const padding = isNearbyOpen ? layout.nearbyPadding : undefined;
-  const visibleCentre = viewport
-    ? getVisibleCentre(viewport, layout.mapHeight, selection ? layout.placePadding : padding)
-    : initialCamera.centre;
+  const visibleCenter = viewport
+    ? getVisibleCenter(viewport, layout.mapHeight, selection ? layout.placePadding : padding)
+    : initialCamera.center;
 
   const nearby = useNearbySearch({
     isEnabled: isNearbyOpen,
     spots,
-    onResults: (centre, places) => {
+    onResults: (center, places) => {
       // Results also arrive as the user walks; those must not take the camera from them.
       if (selection !== null || hasPanned) {
         return;
       }
       if (places.length === 0) {
-        moveCamera(centre, NEIGHBOURHOOD_ZOOM, padding);
+        moveCamera(center, NEIGHBORHOOD_ZOOM, padding);
       } else {
         fitBounds(
-          calculateBounds(centre, places.slice(0, FRAMED_PLACE_COUNT)),
+          calculateBounds(center, places.slice(0, FRAMED_PLACE_COUNT)),
           layout.nearbyPadding,
         );
       }
     },
   });
 
-  const addSpotAtCentre = async (): Promise<void> => {
-    const spotId = await addSpot(buildCamera(visibleCentre, zoom));
+  const addSpotAtCenter = async (): Promise<void> => {
+    const spotId = await addSpot(buildCamera(visibleCenter, zoom));
     if (spotId !== null) {
       await revealSpot(spotId, { isJustSaved: true });
     }
   };
 
-  const searchAround = (areaCentre: Coordinates | null): void => {
+  const searchAround = (areaCenter: Coordinates | null): void => {
     setSelection(null);
     setHasPanned(false);
-    nearby.setAreaCentre(areaCentre);
+    nearby.setAreaCenter(areaCenter);
   };
 
   return (
@@ -129,7 +129,7 @@ export const SpotMap = ({
         sheetPosition={isNearbyOpen || selection ? sheetPosition : null}
         hasSelection={selection !== null}
         hasStartButton={!isNearbyOpen || layout.canShowStartWithNearby}
-        onSearchArea={isNearbyOpen && hasPanned ? () => searchAround(visibleCentre) : null}
+        onSearchArea={isNearbyOpen && hasPanned ? () => searchAround(visibleCenter) : null}
       >
         <MapToolbar
           isNearbyOpen={isNearbyOpen}
@@ -139,10 +139,10 @@ export const SpotMap = ({
             searchAround(null);
             router.setParams({ nearby: isNearbyOpen ? "0" : "1" });
           }}
-          onAddSpot={addSpotAtCentre}
+          onAddSpot={addSpotAtCenter}
           onLocate={(currentPosition) => {
             searchAround(null);
-            moveCamera(currentPosition, Math.max(zoom, NEIGHBOURHOOD_ZOOM), padding);
+            moveCamera(currentPosition, Math.max(zoom, NEIGHBORHOOD_ZOOM), padding);
           }}
         />
       </MapOverlay>

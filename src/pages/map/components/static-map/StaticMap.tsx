@@ -5,7 +5,7 @@ import type { MapViewport } from "@/lib/services/map-view.types";
 import { useServices } from "@/lib/services/ServicesContext";
 import { buildCamera, STREET_ZOOM } from "../../camera/camera";
 import { useBaseMap } from "../../hooks/useBaseMap";
-import { CentrePin } from "../centre-pin/CentrePin";
+import { CenterPin } from "../center-pin/CenterPin";
 import { MapCredit } from "../map-credit/MapCredit";
 
 const MAP_HEIGHT = 140;
@@ -27,7 +27,7 @@ export const StaticMap = ({ coordinates, spotType }: StaticMapProps): ReactEleme
         markers={[]}
         onViewportChange={(nextViewport) => setViewport(nextViewport)}
       />
-      <CentrePin spotType={spotType} />
+      <CenterPin spotType={spotType} />
       <View style={styles.credit}>
         <MapCredit attribution={baseMap.attribution} />
       </View>

@@ -4,7 +4,7 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { calculateDistanceMetres } from "@/domain/geo/geodesy";
+import { calculateDistanceMeters } from "@/domain/geo/geodesy";
 import type { Coordinates } from "@/domain/records/spot";
 import { formatDistance } from "@/lib/i18n/format-distance";
 import { useProfile } from "@/lib/settings/user-settings";
@@ -38,7 +38,7 @@ export const SessionSpot = ({ spotId, coordinates, onChange }: SessionSpotProps)
         icon={spot ? MapPin : MapPinOff}
         detail={
           spot && coordinates
-            ? formatDistance(calculateDistanceMetres(coordinates, spot), unitSystem)
+            ? formatDistance(calculateDistanceMeters(coordinates, spot), unitSystem)
             : undefined
         }
         trailingIcon={ChevronDown}

@@ -1,4 +1,4 @@
-export const colourChallenges = {
+export const colorChallenges = {
   "warm-and-cool": {
     title: "One warm, one cool",
     prompt:

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import type { SpotType } from "@/domain/records/spot";
 import { SpotPin } from "../spot-pin/SpotPin";
 
-/** A pin whose tip is at the centre of its parent, which shows a map. */
-export const CentrePin = ({ spotType }: { spotType: SpotType }): ReactElement => (
+/** A pin whose tip is at the center of its parent, which shows a map. */
+export const CenterPin = ({ spotType }: { spotType: SpotType }): ReactElement => (
   <View style={styles.upperHalf}>
     <SpotPin spot={{ type: spotType, visitCount: 0, coverPhoto: null }} isSelected />
   </View>
