@@ -7,13 +7,13 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/lib/account/AccountContext";
 import { getAuthErrorMessage } from "@/lib/auth/auth-error-message";
 import { OfflineBanner } from "@/shared/components/offline-banner/OfflineBanner";
+import { useDestructiveAction } from "@/shared/hooks/useDestructiveAction";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Button } from "@/shared/ui/button/Button";
 import { FieldError } from "@/shared/ui/field-error/FieldError";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { ListGroup } from "@/shared/ui/list-group/ListGroup";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
-import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
@@ -31,20 +31,16 @@ export const DeleteAccountScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { email } = useAccount().user;
   const isOnline = useIsOnline();
-  const requestConfirmation = useConfirmation();
+  const confirmAction = useDestructiveAction();
   const { mutate: deleteAccount, error, isPending } = useDeleteAccountMutation();
 
-  const confirmDeletion = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = (): Promise<void> =>
+    confirmAction({
       title: t("profile.deletion.confirmTitle"),
       message: t("profile.deletion.confirmMessage", { email }),
       confirmLabel: t("profile.deletion.confirm"),
-      isDestructive: true,
+      onConfirm: deleteAccount,
     });
-    if (isConfirmed) {
-      deleteAccount();
-    }
-  };
 
   return (
     <Screen>

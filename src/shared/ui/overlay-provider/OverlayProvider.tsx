@@ -1,12 +1,17 @@
 import { PortalProvider } from "@gorhom/portal";
 import { createContext, type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useRequiredContext } from "@/lib/react/useRequiredContext";
 import { Button } from "@/shared/ui/button/Button";
 import { Dialog } from "@/shared/ui/dialog/Dialog";
+import { useLayerImportance } from "@/shared/ui/overlay/overlay-stack";
 import { Text } from "@/shared/ui/text/Text";
+import { ColorSchemeContext } from "@/theme/ColorSchemeContext";
+import type { ColorScheme } from "@/theme/colors.constant";
+import { useAppTheme } from "@/theme/hooks/useAppTheme";
 
-type ConfirmationOptions = {
+export type ConfirmationOptions = {
   title: string;
   message: string;
   confirmLabel: string;
@@ -17,20 +22,28 @@ type ConfirmationOptions = {
 /** Resolves to false when the user cancels or dismisses the dialog. */
 type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
 
-type PendingConfirmation = ConfirmationOptions & { resolve: (isConfirmed: boolean) => void };
+type PendingConfirmation = ConfirmationOptions & {
+  colorScheme: ColorScheme;
+  resolve: (isConfirmed: boolean) => void;
+};
 
-const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+const ConfirmationContext = createContext<((confirmation: PendingConfirmation) => void) | null>(
+  null,
+);
 
-export const useConfirmation = (): RequestConfirmation =>
-  useRequiredContext(ConfirmationContext, "ConfirmationContext");
+/** The dialog takes the color scheme of the calling component. */
+export const useConfirmation = (): RequestConfirmation => {
+  const openDialog = useRequiredContext(ConfirmationContext, "ConfirmationContext");
+  const { colorScheme } = useAppTheme();
+
+  return (options) => new Promise((resolve) => openDialog({ ...options, colorScheme, resolve }));
+};
 
 /** Hosts every Overlay above `children`, and the dialog of `useConfirmation`. */
 export const OverlayProvider = ({ children }: { children: ReactNode }): ReactElement => {
   const { t } = useTranslation();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-
-  const requestConfirmation: RequestConfirmation = (options) =>
-    new Promise((resolve) => setPending({ ...options, resolve }));
+  const importance = useLayerImportance();
 
   const closeDialog = (isConfirmed: boolean): void => {
     pending?.resolve(isConfirmed);
@@ -38,25 +51,32 @@ export const OverlayProvider = ({ children }: { children: ReactNode }): ReactEle
   };
 
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={setPending}>
       <PortalProvider>
-        {children}
+        {/* A flattened view would move the native screens to a new parent whenever `importance` changes. */}
+        <View collapsable={false} importantForAccessibility={importance} style={styles.screens}>
+          {children}
+        </View>
         {pending && (
-          <Dialog title={pending.title} onClose={() => closeDialog(false)}>
-            <Text color="textSecondary">{pending.message}</Text>
-            <Button
-              label={pending.confirmLabel}
-              variant={pending.isDestructive ? "danger" : "primary"}
-              onPress={() => closeDialog(true)}
-            />
-            <Button
-              label={pending.cancelLabel ?? t("common.cancel")}
-              variant="secondary"
-              onPress={() => closeDialog(false)}
-            />
-          </Dialog>
+          <ColorSchemeContext value={pending.colorScheme}>
+            <Dialog title={pending.title} onClose={() => closeDialog(false)}>
+              <Text color="textSecondary">{pending.message}</Text>
+              <Button
+                label={pending.confirmLabel}
+                variant={pending.isDestructive ? "danger" : "primary"}
+                onPress={() => closeDialog(true)}
+              />
+              <Button
+                label={pending.cancelLabel ?? t("common.cancel")}
+                variant="secondary"
+                onPress={() => closeDialog(false)}
+              />
+            </Dialog>
+          </ColorSchemeContext>
         )}
       </PortalProvider>
     </ConfirmationContext>
   );
 };
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,10 +1,14 @@
 import { Portal } from "@gorhom/portal";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useId } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
 import { ColorSchemeContext } from "@/theme/ColorSchemeContext";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
+import { useLayerImportance, useOverlayRegistration } from "./overlay-stack";
+
+export const OVERLAY_ANIMATION_MS = 200;
 
 type OverlayProps = {
   accessibilityLabel: string;
@@ -25,26 +29,36 @@ export const Overlay = ({
 }: OverlayProps): ReactElement => {
   const { t } = useTranslation();
   const { colors, colorScheme } = useAppTheme();
+  const overlayId = useId();
+  const importance = useLayerImportance(overlayId);
+  useOverlayRegistration(overlayId);
   useAndroidBack(onDismiss);
 
   return (
     <Portal>
-      <ColorSchemeContext value={colorScheme}>
-        <View
+      {/* The portal host has no keys, so one overlay would inherit the state of another. */}
+      <ColorSchemeContext key={overlayId} value={colorScheme}>
+        <Animated.View
           role="dialog"
           aria-modal
           aria-label={accessibilityLabel}
           onAccessibilityEscape={onDismiss}
+          importantForAccessibility={importance}
+          exiting={FadeOut.duration(OVERLAY_ANIMATION_MS)}
           style={styles.layer}
         >
+          <Animated.View
+            entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
+            style={[styles.layer, { backgroundColor: colors.backdrop }]}
+          />
           <Pressable
             role="button"
             aria-label={t("common.dismiss")}
             onPress={onDismiss}
-            style={[styles.layer, { backgroundColor: colors.backdrop }]}
+            style={styles.layer}
           />
           {children}
-        </View>
+        </Animated.View>
       </ColorSchemeContext>
     </Portal>
   );

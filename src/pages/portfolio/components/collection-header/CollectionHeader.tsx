@@ -5,8 +5,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Collection } from "@/domain/records/collection";
+import { useDestructiveAction } from "@/shared/hooks/useDestructiveAction";
 import { MenuSheet } from "@/shared/ui/menu-sheet/MenuSheet";
-import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { SectionHeader } from "@/shared/ui/section-header/SectionHeader";
 import { useDeleteCollectionMutation } from "../../hooks/portfolio-mutations";
 import { CollectionDialog } from "../collection-dialog/CollectionDialog";
@@ -18,22 +18,18 @@ export const CollectionHeader = ({
   collections,
 }: CollectionHeaderProps): ReactElement => {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmAction = useDestructiveAction();
   const { mutate: deleteCollection } = useDeleteCollectionMutation();
   const [openOverlay, setOpenOverlay] = useState<"menu" | "rename" | null>(null);
   const closeOverlay = (): void => setOpenOverlay(null);
 
-  const confirmDeletion = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = (): Promise<void> =>
+    confirmAction({
       title: t("portfolio.collection.deleteTitle", { name: collection.name }),
       message: t("portfolio.collection.deleteMessage"),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
+      onConfirm: () => deleteCollection(collection.id),
     });
-    if (isConfirmed) {
-      deleteCollection(collection.id);
-    }
-  };
 
   const menuItems = [
     {
