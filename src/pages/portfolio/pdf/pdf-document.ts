@@ -37,3 +37,11 @@ export const formatCaption = (piece: Piece, { hasDates, hasSpotNames }: PdfOptio
   const origin = formatPieceOrigin(date, hasSpotNames ? piece.spotName : null);
   return compact([formatPieceMaterials(piece), origin]).join("\n");
 };
+
+/** Names the artist on every page, because a gallery may print or forward a single one. */
+export const formatPageFooter = ({ artist, pieces }: PdfDocument, pieceIndex: number): string =>
+  i18n.t("portfolio.pdf.footer", {
+    name: artist.displayName,
+    number: pieceIndex + 1,
+    total: pieces.length,
+  });

@@ -3,7 +3,13 @@ import type { Piece } from "@/domain/portfolio/piece";
 import type { PageSize } from "@/lib/services/sharing.types";
 import { COLORS } from "@/theme/colors.constant";
 import { formatPieceTitle } from "../format-piece";
-import { formatByline, formatCaption, PAGE_SIZES, type PdfDocument } from "./pdf-document";
+import {
+  formatByline,
+  formatCaption,
+  formatPageFooter,
+  PAGE_SIZES,
+  type PdfDocument,
+} from "./pdf-document";
 
 // A section exactly as tall as the paper overflows by a rounding error and adds a blank page.
 const PAGE_HEIGHT_FRACTION = 0.99;
@@ -20,17 +26,18 @@ const renderStyles = ({ widthPt, heightPt }: PageSize, assets: PdfAssets): strin
   @font-face { font-family: Heading; src: url(data:font/ttf;base64,${assets.headingFont}) }
   @font-face { font-family: Body; src: url(data:font/ttf;base64,${assets.bodyFont}) }
   * { margin: 0; box-sizing: border-box; font-weight: normal; overflow-wrap: anywhere }
-  body { font: 11.5pt/1.45 Body, sans-serif; color: ${COLORS.light.textPrimary} }
-  section { display: flex; flex-direction: column; padding: 9%; aspect-ratio: ${widthPt} / ${heightPt * PAGE_HEIGHT_FRACTION} }
+  body { font: 11pt/1.45 Body, sans-serif; color: ${COLORS.light.textPrimary} }
+  section { position: relative; display: flex; flex-direction: column; padding: 9%; aspect-ratio: ${widthPt} / ${heightPt * PAGE_HEIGHT_FRACTION} }
   section + section { break-before: page }
-  figure { flex: 1; position: relative; min-height: 120pt; margin-bottom: 22pt }
+  figure { flex: 1; position: relative; margin-bottom: 22pt }
   p + figure { margin-top: 22pt }
   img { position: absolute; width: 100%; height: 100%; object-fit: contain }
   h1 { font: 38pt/1.1 Heading, sans-serif; margin-bottom: 6pt }
   h2 { font: 18pt/1.2 Heading, sans-serif; margin-bottom: 4pt }
   p { white-space: pre-line }
-  h1 + p { font-size: 15pt }
-  h2 + p { color: ${COLORS.light.textSecondary} }`;
+  footer { position: absolute; left: 9%; right: 9%; bottom: 2.5%; font-size: 8.5pt; text-align: right }
+  h1 + p { font-size: 18pt }
+  h2 + p, footer { color: ${COLORS.light.textSecondary} }`;
 
 export const renderPdfHtml = (pdfDocument: PdfDocument, assets: PdfAssets): string => {
   const { title, artist, pieces, paperName } = pdfDocument;
@@ -46,10 +53,11 @@ export const renderPdfHtml = (pdfDocument: PdfDocument, assets: PdfAssets): stri
   </section>`;
 
   const piecePages = pieces.map(
-    (piece) => `<section>
+    (piece, index) => `<section>
       ${renderFigure(piece)}
       <h2>${escapeHtml(formatPieceTitle(piece))}</h2>
       <p>${escapeHtml(formatCaption(piece, pdfDocument))}</p>
+      <footer>${escapeHtml(formatPageFooter(pdfDocument, index))}</footer>
     </section>`,
   );
 

@@ -2,9 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { MAX_ARTIST_STATEMENT_LENGTH } from "@/domain/records/profile";
-import { buildTextSchema } from "@/lib/forms/field-schemas";
 import { useProfile } from "@/lib/settings/user-settings";
 import { useUpdateProfileMutation } from "@/lib/settings/useUpdateProfileMutation";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
@@ -15,15 +12,14 @@ import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { Text } from "@/shared/ui/text/Text";
-
-const formSchema = z.object({ artistStatement: buildTextSchema(MAX_ARTIST_STATEMENT_LENGTH) });
+import { statementSchema } from "../form/statement-schema";
 
 export const StatementScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { artistStatement } = useProfile();
   const profileMutation = useUpdateProfileMutation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(statementSchema),
     defaultValues: { artistStatement },
   });
   const { leaveScreen } = useDiscardGuard(formState.isDirty);

@@ -62,6 +62,7 @@ export const portfolio = {
   statement: {
     title: "Artist statement",
     hint: "A few sentences for the cover of your PDF: what you paint, and why.",
+    tooManyLines: "Use {{maxCount}} lines or fewer, so that it fits on the cover",
     added: "Added",
     none: "None",
   },
@@ -76,6 +77,7 @@ export const portfolio = {
     showDates: "Show dates",
     showSpotNames: "Show spot names",
     summary: "{{pageCount}} pages. Coordinates are never included.",
+    footer: "{{name}} · {{number}} of {{total}}",
     noPieces: "There are no pieces here to share.",
     tooManyPieces: "A PDF holds up to {{maxCount}} pieces. Choose a smaller collection.",
     share: "Share PDF",

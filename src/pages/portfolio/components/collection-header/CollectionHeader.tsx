@@ -53,8 +53,12 @@ export const CollectionHeader = ({
   return (
     <>
       <SectionHeader
-        title={t("portfolio.collection.chip")}
-        action={{ label: t("portfolio.collection.options"), onPress: () => setOpenOverlay("menu") }}
+        title={collection.name}
+        action={{
+          label: t("common.edit"),
+          accessibilityLabel: t("portfolio.collection.options"),
+          onPress: () => setOpenOverlay("menu"),
+        }}
       />
       {openOverlay === "menu" && (
         <MenuSheet title={collection.name} items={menuItems} onClose={closeOverlay} />

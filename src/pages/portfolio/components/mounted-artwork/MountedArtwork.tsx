@@ -11,7 +11,7 @@ const MAX_ARTWORK_PERCENT = 88;
 
 type MountedArtworkProps = { photo: LocalPhoto; mountAspectRatio: number };
 
-/** The uncropped artwork, centred on a mount that fills the available width. */
+/** The uncropped artwork, centered on a mount that fills the available width. */
 export const MountedArtwork = ({ photo, mountAspectRatio }: MountedArtworkProps): ReactElement => {
   const styles = useStyles(createStyles);
   const widthFraction = fitInside(photo, { width: 1, height: 1 / mountAspectRatio }).width;

@@ -8,7 +8,13 @@ import { type Colors, PIGMENTS } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
 import { formatPieceTitle } from "../../format-piece";
-import { formatByline, formatCaption, PAGE_SIZES, type PdfDocument } from "../../pdf/pdf-document";
+import {
+  formatByline,
+  formatCaption,
+  formatPageFooter,
+  PAGE_SIZES,
+  type PdfDocument,
+} from "../../pdf/pdf-document";
 
 export const PREVIEW_PAGE_HEIGHT = 266;
 
@@ -47,7 +53,7 @@ export const PdfPreview = ({ pdfDocument }: { pdfDocument: PdfDocument }): React
         initialNumToRender={3}
         data={pieces}
         ListHeaderComponent={coverPage}
-        renderItem={({ item: piece }) => (
+        renderItem={({ item: piece, index }) => (
           <View style={pageStyle}>
             <PhotoImage photo={piece} size="thumbnail" contentFit="contain" style={styles.image} />
             <Text variant="heading" allowFontScaling={false} style={styles.pieceTitle}>
@@ -55,6 +61,9 @@ export const PdfPreview = ({ pdfDocument }: { pdfDocument: PdfDocument }): React
             </Text>
             <Text color="textSecondary" allowFontScaling={false} style={styles.bodyText}>
               {formatCaption(piece, pdfDocument)}
+            </Text>
+            <Text color="textSecondary" allowFontScaling={false} style={styles.footer}>
+              {formatPageFooter(pdfDocument, index)}
             </Text>
           </View>
         )}
@@ -79,5 +88,6 @@ const createStyles = (colors: Colors) =>
     image: { flex: 1, marginVertical: SPACING.xs },
     coverTitle: { fontSize: 15, lineHeight: 18 },
     pieceTitle: { fontSize: 8, lineHeight: 11 },
+    footer: { position: "absolute", right: SPACING.lg, bottom: 7, fontSize: 5, lineHeight: 7 },
     bodyText: { fontSize: 6, lineHeight: 8 },
   });

@@ -17,22 +17,24 @@ const ROWS_PER_PAGE = 6;
 
 type PieceGridProps = { pieces: Piece[]; footer: ReactNode };
 
-/** react-native-sortables does not virtualise, so pieces are rendered in pages as the user scrolls. */
+/** react-native-sortables does not virtualize, so pieces are rendered in pages as the user scrolls. */
 export const PieceGrid = ({ pieces, footer }: PieceGridProps): ReactElement => {
   const today = useToday();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const { mutate: writeMove } = useMovePieceMutation();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-  const [pageCount, setPageCount] = useState(1);
-  const windowWidth = useWindowDimensions().width;
+  const [scrolledPageCount, setScrolledPageCount] = useState(0);
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(windowWidth / MIN_TABLET_COLUMN_WIDTH));
+  // A row is at least as tall as a column is wide.
+  const pageHeight = (ROWS_PER_PAGE * windowWidth) / columnCount;
+  // Content shorter than the window cannot scroll, so it would never request another page.
+  const pageCount = Math.max(scrolledPageCount, Math.ceil(windowHeight / pageHeight));
   const renderedPieces = pieces.slice(0, pageCount * ROWS_PER_PAGE * columnCount);
 
   const renderPagesAhead = ({ contentOffset, layoutMeasurement }: NativeScrollEvent): void => {
-    // A row is at least as tall as a column is wide.
-    const pageHeight = (ROWS_PER_PAGE * windowWidth) / columnCount;
     const requiredHeight = contentOffset.y + 2 * layoutMeasurement.height;
-    setPageCount(Math.max(pageCount, Math.ceil(requiredHeight / pageHeight)));
+    setScrolledPageCount(Math.max(pageCount, Math.ceil(requiredHeight / pageHeight)));
   };
 
   const movePiece = (photoId: string, toIndex: number): void =>
