@@ -50,7 +50,7 @@ export type ColorScheme = "light" | "dark";
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
-/** Colours for illustrations and badges; the same in both schemes. */
+/** Colors for illustrations and badges; the same in both schemes. */
 export const PIGMENTS = {
   ultramarine: "#2B3FCB",
   cerulean: "#7FA8D9",

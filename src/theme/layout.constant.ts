@@ -8,7 +8,7 @@ export const BORDER_WIDTH = 1.5;
 
 export const MIN_TOUCH_TARGET = 44;
 
-/** Gutters on a phone; a centred column of readable width on a tablet. */
+/** Gutters on a phone; a centered column of readable width on a tablet. */
 export const CONTENT_COLUMN = {
   width: "100%",
   maxWidth: 680,

@@ -8,6 +8,7 @@ import { useAuthApi } from "@/lib/auth/useAuthApi";
 import { emailSchema, newPasswordSchema } from "@/lib/forms/field-schemas";
 import { OfflineBanner } from "@/shared/components/offline-banner/OfflineBanner";
 import { PasswordField } from "@/shared/components/password-field/PasswordField";
+import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
 import { Button } from "@/shared/ui/button/Button";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
@@ -43,9 +44,12 @@ export const NewPasswordScreen = ({
     }
   });
 
+  const closeCodeStep = (): void => setSubmittedValues(null);
+  useAndroidBack(closeCodeStep, submittedValues !== null);
+
   // The code step is not a route of its own, which keeps the password out of the URL.
   if (submittedValues !== null) {
-    return <CodeScreen {...submittedValues} onExit={() => setSubmittedValues(null)} />;
+    return <CodeScreen {...submittedValues} onExit={closeCodeStep} />;
   }
   return (
     <Screen>

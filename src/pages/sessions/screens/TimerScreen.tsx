@@ -16,7 +16,7 @@ export const TimerScreen = (): ReactElement => {
 
   return (
     <Screen>
-      <ScreenHeader title={t("sessions.timer.title")} exitType="minimise">
+      <ScreenHeader title={t("sessions.timer.title")} exitType="minimize">
         {draftQuery.data && <DiscardDraftButton draftId={draftQuery.data.id} />}
       </ScreenHeader>
       <QueryContent query={draftQuery} skeleton={<SessionSkeleton />}>

@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from "@/theme/layout.constant";
 
 type DialogProps = { title: string; onClose: () => void; children: ReactNode };
 
-/** A centred dialog that stays above the keyboard, open while it is mounted. */
+/** A centered dialog that stays above the keyboard, open while it is mounted. */
 export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();

@@ -9,7 +9,7 @@ import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Text } from "@/shared/ui/text/Text";
 import { MIN_TOUCH_TARGET, SPACING } from "@/theme/layout.constant";
 
-const EXIT_ICONS = { back: ChevronLeft, close: X, minimise: ChevronDown };
+const EXIT_ICONS = { back: ChevronLeft, close: X, minimize: ChevronDown };
 
 type ScreenHeaderProps = {
   title?: string;

@@ -1,7 +1,7 @@
 export const common = {
   back: "Back",
   close: "Close",
-  minimise: "Minimise",
+  minimize: "Minimise",
   dismiss: "Dismiss",
   cancel: "Cancel",
   continue: "Continue",

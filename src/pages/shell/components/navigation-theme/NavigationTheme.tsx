@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 
-/** Colours the navigators' own surfaces, which show during transitions. */
+/** Colors the navigators' own surfaces, which show during transitions. */
 export const NavigationTheme = ({ children }: { children: ReactNode }): ReactElement => {
   const { colors, colorScheme } = useAppTheme();
   const baseTheme = colorScheme === "dark" ? DarkTheme : DefaultTheme;
