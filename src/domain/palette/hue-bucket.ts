@@ -47,7 +47,7 @@ export const groupSwatchesByHue = (swatches: string[]): ColorUsage[] => {
   for (const swatch of swatches) {
     const color = parseHex(swatch);
     if (color === undefined) {
-      throw new Error(`swatch "${swatch}" is not a hexadecimal color`);
+      throw new Error(`swatch "${swatch}" is not a hexadecimal colour`);
     }
     const bucket = getHueBucket(color);
     const sums = sumsByBucket.get(bucket) ?? { r: 0, g: 0, b: 0, swatchCount: 0 };
