@@ -34,5 +34,4 @@ export const photoSchema = pushedPhotoSchema
   .extend({ storageKey: z.string().nullable().describe('Set at upload and cleared when the files are purged.') })
   .meta({ id: 'Photo' });
 
-export type PushedPhoto = z.infer<typeof pushedPhotoSchema>;
 export type Photo = z.infer<typeof photoSchema>;
