@@ -24,7 +24,8 @@ export type SyncWorkers = {
 /** Starts an account's background work with a first sync, and does not wait for the network. */
 export const startSyncWorkers = async (context: SyncContext): Promise<SyncWorkers> => {
   const { store } = context;
-  await store.write(releaseInterruptedUploads, "background");
+  // The account has to open on a full phone too. The upload queue repeats this write.
+  await Promise.allSettled([store.write(releaseInterruptedUploads, "background")]);
 
   let lastCleanupAt = new Date(0);
 

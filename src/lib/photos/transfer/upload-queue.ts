@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { isUnauthorizedError } from "@/lib/api/api-error";
 import { uploadPhoto } from "@/lib/api/generated/sdk.gen";
 import { createNetworkJob, type NetworkJob } from "@/lib/sync/network-job";
@@ -9,6 +10,7 @@ import {
   completeUpload,
   failUpload,
   findNextUploadAt,
+  releaseInterruptedUploads,
   releaseUpload,
   requeueFailedUploads,
   type Upload,
@@ -29,6 +31,8 @@ export const createUploadQueue = (
   { store, api, files, connectivity }: SyncContext,
   onUploaded: () => void,
 ): UploadQueue => {
+  const activePhotoIds = new Set<string>();
+  const claimMutex = new Mutex();
   let hasReconnected = false;
 
   const sendFile = async ({ id, filePath }: Upload, signal: AbortSignal): Promise<void> => {
@@ -55,17 +59,28 @@ export const createUploadQueue = (
     onUploaded();
   };
 
+  const claimUpload = async (): Promise<Upload | null> => {
+    const upload = await store.write(async (db) => {
+      await releaseInterruptedUploads(db, [...activePhotoIds]);
+      return claimDueUpload(db);
+    }, "background");
+    if (upload !== null) {
+      activePhotoIds.add(upload.id);
+    }
+    return upload;
+  };
+
   const drainQueue = async (signal: AbortSignal): Promise<void> => {
     while (!signal.aborted) {
       if (hasReconnected) {
         hasReconnected = false;
         await store.write(clearRetryDelays, "background");
       }
-      const upload = await store.write(claimDueUpload, "background");
+      const upload = await claimMutex.runExclusive(claimUpload);
       if (upload === null) {
         return;
       }
-      await processUpload(upload, signal);
+      await processUpload(upload, signal).finally(() => activePhotoIds.delete(upload.id));
     }
   };
 

@@ -1,5 +1,18 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
-import { and, asc, eq, gt, inArray, isNotNull, isNull, lte, min, not, or } from "drizzle-orm";
+import {
+  and,
+  asc,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  min,
+  not,
+  notInArray,
+  or,
+} from "drizzle-orm";
 import type { UploadFailure } from "@/domain/records/photo";
 import type { Timestamp } from "@/domain/records/synced-record";
 import type { Database } from "@/lib/database/local-store";
@@ -99,9 +112,13 @@ export const releaseUpload = async (db: Database, photoId: string): Promise<void
     .where(and(eq(photos.id, photoId), isUploading));
 };
 
-/** Releases the photos that were uploading when the app was killed. */
-export const releaseInterruptedUploads = async (db: Database): Promise<void> => {
-  for (const { id } of await db.select({ id: photos.id }).from(photos).where(isUploading)) {
+/** Releases the claims that a kill or a failed write has left behind. */
+export const releaseInterruptedUploads = async (
+  db: Database,
+  activePhotoIds: string[] = [],
+): Promise<void> => {
+  const isInterrupted = and(isUploading, notInArray(photos.id, activePhotoIds));
+  for (const { id } of await db.select({ id: photos.id }).from(photos).where(isInterrupted)) {
     await releaseUpload(db, id);
   }
 };
