@@ -4,7 +4,7 @@ import { FakeApi } from "./FakeApi";
 
 const EMAIL = "mara@example.com";
 
-const setUp = () => {
+const createSignedInClient = () => {
   const api = new FakeApi();
   const { token } = api.createAccount(EMAIL);
   const services = { apiBaseUrl: "http://api.test", fetch: api.fetch };
@@ -15,7 +15,7 @@ const setUp = () => {
 beforeEach(() => jest.useFakeTimers());
 
 it("signs in with the latest code", async () => {
-  const { api, client } = setUp();
+  const { api, client } = createSignedInClient();
   await requestCode({ client, body: { email: EMAIL } });
 
   const { data } = await verifyCode({
@@ -30,7 +30,7 @@ it.each([
   [503, "isUnavailable"],
   [401, "isUnauthorized"],
 ] as const)("answers %i while %s is set", async (expectedStatus, switchName) => {
-  const { api, client } = setUp();
+  const { api, client } = createSignedInClient();
 
   api[switchName] = true;
 
@@ -41,7 +41,7 @@ it.each([
   [4999, 0],
   [5000, 1],
 ])("after %i of 5000 ms of latency has sent %i responses", async (elapsedMs, expectedCount) => {
-  const { api, client } = setUp();
+  const { api, client } = createSignedInClient();
   const onResponse = jest.fn();
   api.latencyMs = 5000;
 

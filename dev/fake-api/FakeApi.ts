@@ -20,6 +20,7 @@ export class FakeApi {
   nearbyPlaces: Place[] = [];
 
   readonly accountsByEmail = new Map<string, FakeAccount>();
+  readonly deletedAccounts: FakeAccount[] = [];
   readonly messages: MailMessage[] = [];
 
   private readonly codesByEmail = new Map<string, string>();
@@ -47,6 +48,11 @@ export class FakeApi {
       throw new Error(`email ${email} has no account`);
     }
     return account;
+  }
+
+  deleteAccount(email: string): void {
+    this.deletedAccounts.push(this.getAccount(email));
+    this.accountsByEmail.delete(email);
   }
 
   setPremiumUntil(email: string, premiumUntil: Timestamp | null): void {

@@ -48,12 +48,15 @@ export const defineAccountContract = (target: ApiTarget): void => {
     });
   });
 
-  test("revokes the token of a deleted account", async () => {
+  test("rejects the token of a deleted account with an errorCode", async () => {
     const { client } = await signIn(target);
 
     await deleteAccount({ client });
 
-    await expect(pullChanges({ client })).rejects.toMatchObject({ status: 401 });
+    await expect(pullChanges({ client })).rejects.toMatchObject({
+      status: 401,
+      errorCode: "accountDeleted",
+    });
   });
 
   test("creates a new account for the address of a deleted one", async () => {

@@ -65,6 +65,15 @@ describe('the account purge', () => {
     expect(await findUserData(client)).toEqual([]);
   });
 
+  it('leaves a later request able to tell the deletion from a revoked token', async () => {
+    await client.http.delete('/account');
+
+    await runPurge();
+
+    const response = await client.http.get('/sync');
+    expect(response.body).toMatchObject({ statusCode: 401, errorCode: 'accountDeleted' });
+  });
+
   it('keeps the new account of the same address', async () => {
     await client.http.delete('/account');
     const newAccount = await server.signUp({ email: client.user.email });

@@ -48,7 +48,7 @@ export const createAccountRoutes = (api: FakeApi): Hono => {
   });
 
   routes.delete("/", requireToken(api), (context) => {
-    api.accountsByEmail.delete(context.var.account.email);
+    api.deleteAccount(context.var.account.email);
     return context.body(null, 204);
   });
 

@@ -33,7 +33,7 @@ export class AccountDeletionService {
       await manager.delete(AuthAttemptEntity, { email });
       await manager.update(UserEntity, { id: userId }, { email: null, passwordHash: null, deletedAt: new Date() });
       await manager.delete(PhotoArchiveEntity, { userId });
-      await this.tokenService.revokeAllTokens(userId, manager);
+      await this.tokenService.detachTokens(userId, manager);
     });
   }
 

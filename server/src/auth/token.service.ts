@@ -1,5 +1,6 @@
 import { Injectable, UnauthorizedException } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { AccountDeletedException } from '../users/account-deleted.exception.js';
 import type { AuthContext } from './auth.decorator.js';
 import { AuthTokenEntity } from './entities/auth-token.entity.js';
 import { generateToken, hashToken } from './opaque-token.js';
@@ -19,6 +20,9 @@ export class TokenService {
     if (!storedToken) {
       throw new UnauthorizedException('bearer token is unknown or revoked');
     }
+    if (storedToken.userId === null) {
+      throw new AccountDeletedException();
+    }
     return { userId: storedToken.userId, tokenHash: storedToken.tokenHash };
   }
 
@@ -28,5 +32,10 @@ export class TokenService {
 
   async revokeAllTokens(userId: string, manager: EntityManager): Promise<void> {
     await manager.delete(AuthTokenEntity, { userId });
+  }
+
+  /** The hashes outlive the purge, so a device that reconnects at any later time learns of the deletion. */
+  async detachTokens(userId: string, manager: EntityManager): Promise<void> {
+    await manager.update(AuthTokenEntity, { userId }, { userId: null });
   }
 }

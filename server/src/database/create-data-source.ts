@@ -8,6 +8,7 @@ import { RECORD_ENTITIES } from '../sync/record-types.js';
 import { UserEntity } from '../users/user.entity.js';
 import { CreateSchema1799501150158 } from './migrations/1799501150158-CreateSchema.js';
 import { CreatePlaces1799501343997 } from './migrations/1799501343997-CreatePlaces.js';
+import { AllowDetachedTokens1799505300000 } from './migrations/1799505300000-AllowDetachedTokens.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 // Releases the row locks of an instance that lost its network in the middle of a transaction.
@@ -30,7 +31,7 @@ export const createDataSourceOptions = (databaseUrl: string): DataSourceOptions 
     PlaceEntity,
     ...Object.values(RECORD_ENTITIES),
   ],
-  migrations: [CreateSchema1799501150158, CreatePlaces1799501343997],
+  migrations: [CreateSchema1799501150158, CreatePlaces1799501343997, AllowDetachedTokens1799505300000],
 });
 
 export const createDataSource = (databaseUrl: string): DataSource =>

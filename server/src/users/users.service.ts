@@ -1,7 +1,8 @@
-import { Injectable, UnauthorizedException } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { findRecords } from '../sync/queries/find-records.js';
 import { ProfileEntity } from '../sync/records/profile.entity.js';
+import { AccountDeletedException } from './account-deleted.exception.js';
 import { UserEntity } from './user.entity.js';
 import type { User } from './user.schema.js';
 
@@ -17,7 +18,7 @@ export class UsersService {
   async getUser(userId: string, manager: EntityManager): Promise<User> {
     const user = await manager.findOneBy(UserEntity, { id: userId });
     if (!user?.email) {
-      throw new UnauthorizedException(`user ${userId} is deleted`);
+      throw new AccountDeletedException();
     }
     const [profile = null] = await findRecords(ProfileEntity, { userId }, manager);
     return {

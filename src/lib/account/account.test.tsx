@@ -5,7 +5,7 @@ import { getCredentials } from "@/lib/auth/credentials";
 import { insertSession, listSessions } from "@/lib/database/repositories/session-repository";
 import { openAccount } from "./account";
 
-const setUp = async () => {
+const openSyncedAccount = async () => {
   const { api, services } = createSignedOutDevice();
   const credentials = getCredentials(api.createAccount(TEST_EMAIL));
   const account = await openAccount(services, credentials, jest.fn());
@@ -14,7 +14,7 @@ const setUp = async () => {
 };
 
 it("syncs when the app returns to the foreground", async () => {
-  const { account, server } = await setUp();
+  const { account, server } = await openSyncedAccount();
   server.pushChanges({ sessions: [buildSession()] });
   const onAppStateChange = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
 
@@ -25,7 +25,7 @@ it("syncs when the app returns to the foreground", async () => {
 });
 
 it("cancels a scheduled sync when it closes", async () => {
-  const { account } = await setUp();
+  const { account } = await openSyncedAccount();
   await account.store.write((db) => insertSession(db, buildSession()));
 
   await account.close();

@@ -1,6 +1,6 @@
 import once from "lodash/once";
 import { AppState } from "react-native";
-import { type ApiClient, createApiClient } from "@/lib/api/api-client";
+import { type ApiClient, createApiClient, type UnauthorizedListener } from "@/lib/api/api-client";
 import type { Credentials } from "@/lib/auth/credentials";
 import { deleteAccountDatabase, openAccountDatabase } from "@/lib/database/account-database";
 import type { LocalStore } from "@/lib/database/local-store";
@@ -19,7 +19,7 @@ export type Account = Credentials &
 export const openAccount = async (
   services: Services,
   credentials: Credentials,
-  onUnauthorized: () => void,
+  onUnauthorized: UnauthorizedListener,
 ): Promise<Account> => {
   const store = await openAccountDatabase(services.databases, credentials.user.id);
   const api = createApiClient(services, { token: credentials.token, onUnauthorized });

@@ -2,7 +2,7 @@ import type { Services } from "@/lib/services/services.types";
 import { createApiClient } from "./api-client";
 import { pullChanges, signOut, uploadPhoto } from "./generated/sdk.gen";
 
-const setUp = (fetch: Services["fetch"]) => {
+const createSignedInClient = (fetch: Services["fetch"]) => {
   const onUnauthorized = jest.fn();
   const services = { apiBaseUrl: "http://api.test", fetch };
   return { client: createApiClient(services, { token: "t0ken", onUnauthorized }), onUnauthorized };
@@ -16,7 +16,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it("sends the token as a bearer header", async () => {
-  const { client } = setUp(respondWith(200, {}));
+  const { client } = createSignedInClient(respondWith(200, {}));
 
   const { request } = await pullChanges({ client });
 
@@ -28,7 +28,7 @@ it.each([
   ["several messages", { message: ["a: is missing", "b: is long"] }, "a: is missing; b: is long"],
   ["no message", "<html>Bad request</html>", "HTTP status 400"],
 ])("throws an ApiError for an error body with %s", async (_case, body, expectedMessage) => {
-  const { client } = setUp(respondWith(400, body));
+  const { client } = createSignedInClient(respondWith(400, body));
 
   await expect(pullChanges({ client })).rejects.toMatchObject({
     name: "ApiError",
@@ -38,7 +38,7 @@ it.each([
 });
 
 it("calls onUnauthorized after a 401", async () => {
-  const { client, onUnauthorized } = setUp(respondWith(401, {}));
+  const { client, onUnauthorized } = createSignedInClient(respondWith(401, {}));
 
   await expect(pullChanges({ client })).rejects.toMatchObject({ status: 401 });
 
@@ -46,26 +46,26 @@ it("calls onUnauthorized after a 401", async () => {
 });
 
 it("does not call onUnauthorized after a 401 from an /auth route", async () => {
-  const { client, onUnauthorized } = setUp(respondWith(401, {}));
+  const { client, onUnauthorized } = createSignedInClient(respondWith(401, {}));
 
   await expect(signOut({ client })).rejects.toMatchObject({ status: 401 });
 
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
-it("does not call onUnauthorized after a 401 for a token that has been replaced", async () => {
-  const { client, onUnauthorized } = setUp(async () => {
+it("reports the token that a request carried, not the one that has replaced it", async () => {
+  const { client, onUnauthorized } = createSignedInClient(async () => {
     client.setConfig({ auth: "new-t0ken" });
     return Response.json({}, { status: 401 });
   });
 
   await expect(pullChanges({ client })).rejects.toMatchObject({ status: 401 });
 
-  expect(onUnauthorized).not.toHaveBeenCalled();
+  expect(onUnauthorized).toHaveBeenCalledWith(expect.any(Error), "t0ken");
 });
 
 it("throws a NetworkError when the connection fails", async () => {
-  const { client } = setUp(() => Promise.reject(new TypeError("fetch failed")));
+  const { client } = createSignedInClient(() => Promise.reject(new TypeError("fetch failed")));
 
   await expect(pullChanges({ client })).rejects.toMatchObject({
     name: "NetworkError",
@@ -78,7 +78,7 @@ it.each([
   ["headers", neverRespond],
   ["body", async () => new Response(new ReadableStream())],
 ])("times out when the response's %s never arrive", async (_part, fetch) => {
-  const { client } = setUp(fetch);
+  const { client } = createSignedInClient(fetch);
 
   const result = pullChanges({ client }).catch((error) => error);
   await jest.runAllTimersAsync();
@@ -90,7 +90,7 @@ it.each([
 });
 
 it("allows two minutes for a photo", async () => {
-  const { client } = setUp(neverRespond);
+  const { client } = createSignedInClient(neverRespond);
 
   const upload = uploadPhoto({ client, query: { photoId: "p" }, body: new Blob(["jpeg"]) });
   const result = upload.catch((error) => error);
@@ -101,7 +101,7 @@ it("allows two minutes for a photo", async () => {
 
 it("rejects as soon as the caller aborts", async () => {
   const controller = new AbortController();
-  const { client } = setUp(() => {
+  const { client } = createSignedInClient(() => {
     controller.abort();
     return neverRespond();
   });
@@ -112,7 +112,7 @@ it("rejects as soon as the caller aborts", async () => {
 });
 
 it("leaves no timer behind after a response", async () => {
-  const { client } = setUp(respondWith(200, {}));
+  const { client } = createSignedInClient(respondWith(200, {}));
 
   await pullChanges({ client });
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Services } from "@/lib/services/services.types";
-import { ApiError, HTTP_STATUS } from "./api-error";
+import { ApiError, isUnauthorizedError } from "./api-error";
 import { type Client, createClient } from "./generated/client";
 import { sendRequest } from "./send-request";
 
@@ -9,14 +9,21 @@ const PHOTO_TIMEOUT_MS = 120_000;
 
 export type ApiClient = Client;
 
-type Authorization = { token: string; onUnauthorized: () => void };
+/** `token` is the one that the request carried, which a password change may have replaced. */
+export type UnauthorizedListener = (error: ApiError, token: string) => void;
 
-const errorBodySchema = z.object({ message: z.union([z.string(), z.array(z.string())]) });
+type Authorization = { token: string; onUnauthorized: UnauthorizedListener };
+
+const errorBodySchema = z.object({
+  message: z.union([z.string(), z.array(z.string())]),
+  errorCode: z.string().optional(),
+});
 
 const createApiError = (status: number, body: unknown): ApiError => {
   // A proxy in front of the server answers with HTML.
-  const message = errorBodySchema.safeParse(body).data?.message ?? `HTTP status ${status}`;
-  return new ApiError(status, [message].flat().join("; "));
+  const { data } = errorBodySchema.safeParse(body);
+  const message = data?.message ?? `HTTP status ${status}`;
+  return new ApiError(status, [message].flat().join("; "), data?.errorCode);
 };
 
 /** Pass the result as `client` to the generated functions. They throw ApiError or NetworkError. */
@@ -39,17 +46,12 @@ export const createApiClient = (
     if (response === undefined) {
       return error;
     }
-    // A password change revokes the token of the requests in flight, and issues a new one.
-    const hasCurrentToken =
-      request.headers.get("Authorization") === `Bearer ${client.getConfig().auth}`;
-    if (
-      response.status === HTTP_STATUS.unauthorized &&
-      hasCurrentToken &&
-      !url.startsWith("/auth/")
-    ) {
-      authorization?.onUnauthorized();
+    const apiError = createApiError(response.status, error);
+    const token = request.headers.get("Authorization")?.replace("Bearer ", "");
+    if (isUnauthorizedError(apiError) && token !== undefined && !url.startsWith("/auth/")) {
+      authorization?.onUnauthorized(apiError, token);
     }
-    return createApiError(response.status, error);
+    return apiError;
   });
 
   return client;

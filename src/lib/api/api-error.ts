@@ -1,3 +1,7 @@
+import type { ErrorResponse } from "./generated/types.gen";
+
+const ACCOUNT_DELETED_CODE: ErrorResponse["errorCode"] = "accountDeleted";
+
 export const HTTP_STATUS = {
   unauthorized: 401,
   notFound: 404,
@@ -10,10 +14,12 @@ export const HTTP_STATUS = {
 export class ApiError extends Error {
   override readonly name = "ApiError";
   readonly status: number;
+  readonly errorCode: string | undefined;
 
-  constructor(status: number, message: string) {
+  constructor(status: number, message: string, errorCode?: string) {
     super(message);
     this.status = status;
+    this.errorCode = errorCode;
   }
 }
 
@@ -30,3 +36,6 @@ export class NetworkError extends Error {
 
 export const isUnauthorizedError = (error: unknown): boolean =>
   error instanceof ApiError && error.status === HTTP_STATUS.unauthorized;
+
+export const isAccountDeletedError = (error: ApiError): boolean =>
+  error.errorCode === ACCOUNT_DELETED_CODE;

@@ -1,6 +1,8 @@
+import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Account, eraseAccountData, openAccount } from "@/lib/account/account";
-import { deleteAccount, signOut as revokeToken } from "@/lib/api/generated/sdk.gen";
+import { type ApiError, isAccountDeletedError } from "@/lib/api/api-error";
+import { deleteAccount, signOut as revokeToken, verifyCode } from "@/lib/api/generated/sdk.gen";
 import type { SignInResult, User } from "@/lib/api/generated/types.gen";
 import { PREMIUM_UNTIL } from "@/lib/billing/entitlement";
 import type { Database } from "@/lib/database/local-store";
@@ -21,6 +23,8 @@ export type AuthState = {
   signIn: (result: SignInResult) => Promise<void>;
   /** Adopts the token that a password change issued for the open account. */
   replaceCredentials: (result: SignInResult) => Promise<void>;
+  /** Sets the password with an e-mailed code, and adopts the token that replaces this device's. */
+  changePassword: (password: string, code: string) => Promise<void>;
   /** Keeps the account's data on the device. */
   signOut: () => Promise<void>;
   /** Deletes the account on the server, signs out, and erases its data from the device. */
@@ -36,6 +40,10 @@ const storeUser = async (db: Database, user: User): Promise<void> => {
 
 export const createAuthStore = (services: Services): StoreApi<AuthState> =>
   createStore<AuthState>((setState, getState) => {
+    // A password change or an account deletion revokes the token before its response arrives, so a
+    // concurrent request can get its 401 first. The mutex defers the handling of that 401.
+    const tokenMutex = new Mutex();
+
     const getOpenAccount = (): Account => {
       const { account } = getState();
       if (account === null) {
@@ -49,18 +57,43 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
       signOutNotice: SignOutNotice | null,
     ): Promise<void> => {
       setState({ account: null, signOutNotice });
-      await services.credentialStore.deleteCredentials();
-      await account.close();
+      await Promise.all([services.credentialStore.deleteCredentials(), account.close()]);
       await services.notifications.replaceSchedule([]);
     };
 
+    const closeDeletedAccount = async (account: Account): Promise<void> => {
+      await closeAccount(account, { reason: "accountDeleted" });
+      await eraseAccountData(services, account.user.id);
+    };
+
+    const adoptCredentials = async (account: Account, credentials: Credentials): Promise<void> => {
+      // Verifying a code creates a new account if another device has deleted this one.
+      if (credentials.user.id !== account.user.id) {
+        await closeDeletedAccount(account);
+        return;
+      }
+      account.api.setConfig({ auth: credentials.token });
+      setState({ account: { ...account, ...credentials } });
+      await saveCredentials(services.credentialStore, credentials);
+    };
+
+    const handleRejectedToken = async (error: ApiError, token: string): Promise<void> => {
+      const { account } = getState();
+      if (account?.token !== token) {
+        return;
+      }
+      if (isAccountDeletedError(error)) {
+        await closeDeletedAccount(account);
+      } else {
+        await closeAccount(account, { reason: "tokenRejected", email: account.user.email });
+      }
+    };
+
     const openUserAccount = (credentials: Credentials): Promise<Account> =>
-      openAccount(services, credentials, () => {
-        // Concurrent requests each report the 401; only the first finds the account open.
-        const { account } = getState();
-        if (account?.user.id === credentials.user.id) {
-          void closeAccount(account, { reason: "tokenRejected", email: credentials.user.email });
-        }
+      openAccount(services, credentials, (apiError, token) => {
+        tokenMutex
+          .runExclusive(() => handleRejectedToken(apiError, token))
+          .catch((error: unknown) => console.warn("closing the account after a 401 failed", error));
       });
 
     return {
@@ -100,6 +133,17 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
         await saveCredentials(services.credentialStore, credentials);
       },
 
+      changePassword: (password, code) =>
+        tokenMutex.runExclusive(async () => {
+          const account = getOpenAccount();
+          const body = { email: account.user.email, code, password };
+          const { data: result } = await verifyCode({ client: account.api, body });
+          // The user can sign out while the request is in flight.
+          if (getState().account === account) {
+            await adoptCredentials(account, getCredentials(result));
+          }
+        }),
+
       signOut: async () => {
         const account = getOpenAccount();
         if (services.connectivity.isOnline()) {
@@ -111,11 +155,11 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
         await closeAccount(account, null);
       },
 
-      deleteAccount: async () => {
-        const account = getOpenAccount();
-        await deleteAccount({ client: account.api });
-        await closeAccount(account, { reason: "accountDeleted" });
-        await eraseAccountData(services, account.user.id);
-      },
+      deleteAccount: () =>
+        tokenMutex.runExclusive(async () => {
+          const account = getOpenAccount();
+          await deleteAccount({ client: account.api });
+          await closeDeletedAccount(account);
+        }),
     };
   });

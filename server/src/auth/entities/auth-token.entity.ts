@@ -6,10 +6,11 @@ export class AuthTokenEntity {
   @PrimaryColumn('text')
   tokenHash: string;
 
-  @Column('uuid')
+  /** Null once the account is deleted. */
+  @Column('uuid', { nullable: true })
   @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
   @Index()
-  userId: string;
+  userId: string | null;
 
   @CreateDateColumn({ type: 'timestamptz' })
   createdAt: Date;

@@ -1,5 +1,5 @@
-import { UnauthorizedException } from '@nestjs/common';
 import { type EntityManager, IsNull } from 'typeorm';
+import { AccountDeletedException } from '../../users/account-deleted.exception.js';
 import { UserEntity } from '../../users/user.entity.js';
 
 /**
@@ -17,7 +17,7 @@ export const allocateRevisions = async (userId: string, count: number, manager: 
     .execute();
   const [user] = rows;
   if (!user) {
-    throw new UnauthorizedException(`user ${userId} is deleted`);
+    throw new AccountDeletedException();
   }
   return user.syncRevision - count + 1;
 };
