@@ -1,7 +1,9 @@
 import { FakeConnectivity } from "@dev/FakeConnectivity";
 import { createNetworkJob } from "./network-job";
 
-const setUp = (implementation: (signal: AbortSignal) => Promise<void> = async () => {}) => {
+const createJobFixture = (
+  implementation: (signal: AbortSignal) => Promise<void> = async () => {},
+) => {
   const connectivity = new FakeConnectivity();
   const work = jest.fn(implementation);
   return { connectivity, work, job: createNetworkJob(connectivity, work) };
@@ -15,7 +17,7 @@ const workUntilAborted = (signal: AbortSignal) =>
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 
 it("answers every call made during a run with one further run", async () => {
-  const { job, work } = setUp(workForOneSecond);
+  const { job, work } = createJobFixture(workForOneSecond);
   void job.runNow();
   await jest.advanceTimersByTimeAsync(500);
 
@@ -28,7 +30,7 @@ it("answers every call made during a run with one further run", async () => {
 
 it("doubles the delay after each failure, up to five minutes", async () => {
   const runTimesSeconds: number[] = [];
-  const { job } = setUp(async () => {
+  const { job } = createJobFixture(async () => {
     runTimesSeconds.push(Date.now() / 1000);
     throw new Error("server is unavailable");
   });
@@ -41,7 +43,7 @@ it("doubles the delay after each failure, up to five minutes", async () => {
 
 it("exposes the error of a failed run", async () => {
   const error = new Error("server is unavailable");
-  const { job } = setUp(() => Promise.reject(error));
+  const { job } = createJobFixture(() => Promise.reject(error));
 
   await job.runNow();
 
@@ -49,7 +51,7 @@ it("exposes the error of a failed run", async () => {
 });
 
 it("clears the error after a successful run", async () => {
-  const { job, work } = setUp();
+  const { job, work } = createJobFixture();
   work.mockRejectedValueOnce(new Error("server is unavailable"));
   await job.runNow();
 
@@ -59,7 +61,7 @@ it("clears the error after a successful run", async () => {
 });
 
 it("does not run while offline", async () => {
-  const { job, work, connectivity } = setUp();
+  const { job, work, connectivity } = createJobFixture();
   connectivity.setOnline(false);
 
   await job.runNow();
@@ -68,7 +70,7 @@ it("does not run while offline", async () => {
 });
 
 it("aborts the run without an error when the device goes offline", async () => {
-  const { job, connectivity } = setUp(workUntilAborted);
+  const { job, connectivity } = createJobFixture(workUntilAborted);
   const run = job.runNow();
   await jest.advanceTimersByTimeAsync(0);
 
@@ -79,7 +81,7 @@ it("aborts the run without an error when the device goes offline", async () => {
 });
 
 it("does not run after it has been stopped", async () => {
-  const { job, work } = setUp();
+  const { job, work } = createJobFixture();
   await job.stop();
 
   await job.runNow();

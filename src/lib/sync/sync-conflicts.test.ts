@@ -13,7 +13,7 @@ import { photos } from "@/lib/database/schema/photos";
 const TEN_MINUTES_MS = 600_000;
 
 /** Two devices that both hold one session. */
-const setUp = async () => {
+const createConflictFixture = async () => {
   const { server, launchDevice } = createSyncFixture();
   const phone = await launchDevice();
   const session = await phone.addSession({ title: "Original" });
@@ -37,7 +37,7 @@ const listTitles = async (device: HeadlessDevice) =>
   (await device.store.read(listSessions)).map(({ title }) => title);
 
 it("sends next an edit made while the record's push is in flight", async () => {
-  const { server, phone, renameSession } = await setUp();
+  const { server, phone, renameSession } = await createConflictFixture();
   phone.interceptNextRequest("POST /sync", async (sendRequest) => {
     await renameSession(phone, "Second edit");
     jest.setSystemTime(Date.now() + 50);
@@ -51,7 +51,7 @@ it("sends next an edit made while the record's push is in flight", async () => {
 });
 
 it("does not overwrite an edit made while a pull is in flight", async () => {
-  const { phone, tablet, renameSession } = await setUp();
+  const { phone, tablet, renameSession } = await createConflictFixture();
   await renameSession(tablet, "From the tablet");
   await flushWorkers();
   phone.interceptNextRequest("GET /sync", async (sendRequest) => {
@@ -65,7 +65,7 @@ it("does not overwrite an edit made while a pull is in flight", async () => {
 });
 
 it("keeps the later of two edits, although the earlier one is pushed last", async () => {
-  const { phone, tablet, renameSession, syncBothDevices } = await setUp();
+  const { phone, tablet, renameSession, syncBothDevices } = await createConflictFixture();
   tablet.connectivity.setOnline(false);
   await renameSession(tablet, "Earlier");
   await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
@@ -77,7 +77,7 @@ it("keeps the later of two edits, although the earlier one is pushed last", asyn
 });
 
 it("lets an edit beat one made ten minutes earlier on a clock that says 2099", async () => {
-  const { phone, tablet, renameSession, syncBothDevices } = await setUp();
+  const { phone, tablet, renameSession, syncBothDevices } = await createConflictFixture();
   await writeAtTime("2099-01-01T00:00:00.000Z", () => renameSession(phone, "From 2099"));
   await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
 
@@ -88,7 +88,7 @@ it("lets an edit beat one made ten minutes earlier on a clock that says 2099", a
 });
 
 it("lets a device whose clock is an hour slow edit a record that it pulled", async () => {
-  const { phone, tablet, renameSession, syncBothDevices } = await setUp();
+  const { phone, tablet, renameSession, syncBothDevices } = await createConflictFixture();
 
   await writeAtTime("2027-06-12T08:00:00.000Z", () => renameSession(tablet, "Edited"));
   await syncBothDevices();
@@ -97,7 +97,7 @@ it("lets a device whose clock is an hour slow edit a record that it pulled", asy
 });
 
 it("keeps a session deleted when a device reconnects after 100 days with an unchanged copy", async () => {
-  const { phone, tablet, session, syncBothDevices } = await setUp();
+  const { phone, tablet, session, syncBothDevices } = await createConflictFixture();
   tablet.connectivity.setOnline(false);
   await phone.store.write((db) => deleteSession(db, session.id));
   await flushWorkers();
@@ -109,7 +109,7 @@ it("keeps a session deleted when a device reconnects after 100 days with an unch
 });
 
 it("keeps both moves when two devices each move a different portfolio piece", async () => {
-  const { phone, tablet, syncBothDevices } = await setUp();
+  const { phone, tablet, syncBothDevices } = await createConflictFixture();
   const addPiece = (artworkTitle: string, portfolioOrder: string) =>
     phone.addPhoto({ inPortfolio: true, artworkTitle, portfolioOrder });
   const harbour = await addPiece("Harbour", "a1");

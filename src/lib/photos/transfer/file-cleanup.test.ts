@@ -3,7 +3,7 @@ import { addDays } from "date-fns/addDays";
 import { deletePhoto } from "@/lib/database/repositories/photo-repository";
 import { deleteSession, updateSession } from "@/lib/database/repositories/session-repository";
 
-const setUp = async () => {
+const createCleanupFixture = async () => {
   const { launchDevice } = createSyncFixture();
   const phone = await launchDevice();
   const photo = await phone.addPhoto();
@@ -26,7 +26,7 @@ describe.each([
     [2, 29],
     [0, 30],
   ])("leaves %i files on day %i", async (expectedFileCount, dayCount) => {
-    const { phone, photo, syncAfterDays } = await setUp();
+    const { phone, photo, syncAfterDays } = await createCleanupFixture();
     await phone.store.write((db) => deleteRecord(db, photo[idField]));
 
     await syncAfterDays(dayCount);
@@ -36,7 +36,7 @@ describe.each([
 });
 
 it("keeps the files of an old photo that is not deleted", async () => {
-  const { phone, syncAfterDays } = await setUp();
+  const { phone, syncAfterDays } = await createCleanupFixture();
 
   await syncAfterDays(400);
 
@@ -44,7 +44,7 @@ it("keeps the files of an old photo that is not deleted", async () => {
 });
 
 it("keeps the files of a session that an edit on another device has restored", async () => {
-  const { phone, photo, launchDevice, syncAfterDays } = await setUp();
+  const { phone, photo, launchDevice, syncAfterDays } = await createCleanupFixture();
   const tablet = await launchDevice();
   await phone.store.write((db) => deleteSession(db, photo.sessionId));
   await flushWorkers();

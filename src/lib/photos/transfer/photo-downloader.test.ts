@@ -8,7 +8,7 @@ const DOWNLOAD = "GET /photos/";
 const PHOTO_BYTES = new Uint8Array([255, 216, 0, 128]);
 
 /** A device, not yet launched, whose account has the given photos on the server. */
-const setUp = (photoOverrides: Partial<LocalPhoto>[]) => {
+const createDownloadFixture = (photoOverrides: Partial<LocalPhoto>[]) => {
   const { api, server, createDevice } = createSyncFixture();
   const session = buildSession();
   const photos = photoOverrides.map((overrides) =>
@@ -34,7 +34,7 @@ const setUp = (photoOverrides: Partial<LocalPhoto>[]) => {
 
 describe("on a new device", () => {
   it("pulls every record before it downloads a thumbnail", async () => {
-    const { server, phone, restoreAccount } = setUp([{ id: "harbour" }]);
+    const { server, phone, restoreAccount } = createDownloadFixture([{ id: "harbour" }]);
     server.pushChanges({ sessions: times(1000, () => buildSession()) });
 
     await restoreAccount();
@@ -47,7 +47,7 @@ describe("on a new device", () => {
   });
 
   it("downloads thumbnails newest first, then only the portfolio at full size", async () => {
-    const { restoreAccount, listDownloads } = setUp([
+    const { restoreAccount, listDownloads } = createDownloadFixture([
       { id: "april", takenAt: "2027-04-01T09:00:00.000Z", inPortfolio: true },
       { id: "june", takenAt: "2027-06-01T09:00:00.000Z" },
       { id: "deleted", deleted: true },
@@ -63,7 +63,7 @@ describe("on a new device", () => {
   });
 
   it("records a download without making the photo pending", async () => {
-    const { server, phone, restoreAccount } = setUp([{ id: "harbour" }]);
+    const { server, phone, restoreAccount } = createDownloadFixture([{ id: "harbour" }]);
 
     await restoreAccount();
 
@@ -74,7 +74,7 @@ describe("on a new device", () => {
   });
 
   it.each([404, 500])("continues past a thumbnail that answers %i", async (status) => {
-    const { phone, restoreAccount } = setUp([
+    const { phone, restoreAccount } = createDownloadFixture([
       { id: "lost", takenAt: "2027-06-12T08:00:00.000Z" },
       ...times(9, () => ({})),
     ]);
@@ -86,7 +86,7 @@ describe("on a new device", () => {
   });
 
   it("downloads a thumbnail again after a network error", async () => {
-    const { phone, restoreAccount } = setUp([{ id: "harbour" }]);
+    const { phone, restoreAccount } = createDownloadFixture([{ id: "harbour" }]);
     phone.interceptNextRequest(DOWNLOAD, dropRequest);
     await restoreAccount();
 
@@ -98,7 +98,7 @@ describe("on a new device", () => {
 
 describe("getPhotoFilePath", () => {
   it("downloads the file's bytes", async () => {
-    const { phone, restoreAccount, requestFullImage } = setUp([{ id: "harbour" }]);
+    const { phone, restoreAccount, requestFullImage } = createDownloadFixture([{ id: "harbour" }]);
     await restoreAccount();
 
     const path = await requestFullImage("harbour");
@@ -107,7 +107,9 @@ describe("getPhotoFilePath", () => {
   });
 
   it("shares one download between concurrent requests", async () => {
-    const { restoreAccount, listDownloads, requestFullImage } = setUp([{ id: "harbour" }]);
+    const { restoreAccount, listDownloads, requestFullImage } = createDownloadFixture([
+      { id: "harbour" },
+    ]);
     await restoreAccount();
 
     await Promise.all(times(10, () => requestFullImage("harbour")));
@@ -116,7 +118,7 @@ describe("getPhotoFilePath", () => {
   });
 
   it("returns a portfolio photo while offline", async () => {
-    const { phone, restoreAccount, requestFullImage } = setUp([
+    const { phone, restoreAccount, requestFullImage } = createDownloadFixture([
       { id: "harbour", inPortfolio: true },
     ]);
     await restoreAccount();
@@ -127,7 +129,7 @@ describe("getPhotoFilePath", () => {
   });
 
   it("rejects with a NetworkError for any other full image while offline", async () => {
-    const { phone, restoreAccount, requestFullImage } = setUp([{ id: "harbour" }]);
+    const { phone, restoreAccount, requestFullImage } = createDownloadFixture([{ id: "harbour" }]);
     await restoreAccount();
 
     phone.connectivity.setOnline(false);
@@ -136,7 +138,7 @@ describe("getPhotoFilePath", () => {
   });
 
   it("downloads a recorded file again when it has gone", async () => {
-    const { phone, restoreAccount } = setUp([{ id: "harbour" }]);
+    const { phone, restoreAccount } = createDownloadFixture([{ id: "harbour" }]);
     await restoreAccount();
     await phone.files.deleteDirectory("accounts");
 
@@ -149,7 +151,9 @@ describe("getPhotoFilePath", () => {
   });
 
   it("pauses the prefetch after its current batch of four", async () => {
-    const { api, phone, listDownloads, requestFullImage } = setUp(times(12, () => ({})));
+    const { api, phone, listDownloads, requestFullImage } = createDownloadFixture(
+      times(12, () => ({})),
+    );
     api.latencyMs = 100;
     phone.interceptRequests(`${DOWNLOAD}visible`, neverRespond);
     await phone.launchApp();
@@ -163,7 +167,7 @@ describe("getPhotoFilePath", () => {
 
   it("serves the latest waiting request first", async () => {
     const photoIds = ["1", "2", "3", "4", "earlier", "latest"];
-    const { restoreAccount, listDownloads, requestFullImage } = setUp(
+    const { restoreAccount, listDownloads, requestFullImage } = createDownloadFixture(
       photoIds.map((id) => ({ id })),
     );
     await restoreAccount();
@@ -174,7 +178,7 @@ describe("getPhotoFilePath", () => {
   });
 
   it("writes no file after the workers have stopped", async () => {
-    const { api, phone, requestFullImage } = setUp([{ id: "harbour" }]);
+    const { api, phone, requestFullImage } = createDownloadFixture([{ id: "harbour" }]);
     api.latencyMs = 500;
     await phone.launchApp();
     const download = Promise.allSettled([requestFullImage("harbour")]);

@@ -6,13 +6,13 @@ import { deleteSession } from "@/lib/database/repositories/session-repository";
 
 const UPLOAD = "POST /photos";
 
-const setUp = async () => {
+const createUploadFixture = async () => {
   const { server, launchDevice } = createSyncFixture();
   return { server, launchDevice, phone: await launchDevice() };
 };
 
 it("stores the file's bytes on the server", async () => {
-  const { server, phone } = await setUp();
+  const { server, phone } = await createUploadFixture();
 
   const photo = await phone.addPhoto({}, new Uint8Array([255, 216, 0, 128]));
   await flushWorkers();
@@ -21,7 +21,7 @@ it("stores the file's bytes on the server", async () => {
 });
 
 it("keeps the local file after the upload", async () => {
-  const { phone } = await setUp();
+  const { phone } = await createUploadFixture();
 
   const photo = await phone.addPhoto();
   await flushWorkers();
@@ -34,7 +34,7 @@ it("keeps the local file after the upload", async () => {
 });
 
 it("uploads two photos at a time", async () => {
-  const { phone } = await setUp();
+  const { phone } = await createUploadFixture();
   phone.interceptRequests(UPLOAD, neverRespond);
 
   await Promise.all(times(5, () => phone.addPhoto()));
@@ -44,7 +44,7 @@ it("uploads two photos at a time", async () => {
 });
 
 it("continues past a stalled upload", async () => {
-  const { server, phone } = await setUp();
+  const { server, phone } = await createUploadFixture();
   phone.interceptNextRequest(UPLOAD, neverRespond);
 
   await Promise.all(times(5, () => phone.addPhoto()));
@@ -54,7 +54,7 @@ it("continues past a stalled upload", async () => {
 });
 
 it("fails the photo whose file is missing, and continues", async () => {
-  const { phone } = await setUp();
+  const { phone } = await createUploadFixture();
   const missingPhoto = await phone.addPhoto();
   const nextPhoto = await phone.addPhoto();
 
@@ -69,7 +69,7 @@ it("fails the photo whose file is missing, and continues", async () => {
 });
 
 it("ends with one object and its key when the upload's response is lost", async () => {
-  const { server, phone } = await setUp();
+  const { server, phone } = await createUploadFixture();
   phone.interceptNextRequest(UPLOAD, dropResponse);
   const photo = await phone.addPhoto();
   await flushWorkers();
@@ -82,7 +82,7 @@ it("ends with one object and its key when the upload's response is lost", async 
 });
 
 it("does not upload twice when a pull that predates the upload arrives after it", async () => {
-  const { phone } = await setUp();
+  const { phone } = await createUploadFixture();
   phone.interceptNextRequest("GET /sync", async (sendRequest) => {
     const response = await sendRequest();
     await phone.workers.uploadQueue.uploadDuePhotos();
@@ -96,7 +96,7 @@ it("does not upload twice when a pull that predates the upload arrives after it"
 });
 
 it("makes a photo pending at the launch after a kill during its upload", async () => {
-  const { phone } = await setUp();
+  const { phone } = await createUploadFixture();
   phone.interceptRequests(UPLOAD, neverRespond);
   const photo = await phone.addPhoto();
   await flushWorkers();
@@ -111,7 +111,7 @@ it("makes a photo pending at the launch after a kill during its upload", async (
 });
 
 it("uses no retry for a 401", async () => {
-  const { phone } = await setUp();
+  const { phone } = await createUploadFixture();
   phone.interceptRequests(UPLOAD, respondWithStatus(401));
 
   const photo = await phone.addPhoto();
@@ -127,7 +127,7 @@ it.each([
   ["a deleted photo", deletePhoto, "id"],
   ["the photo of a deleted session", deleteSession, "sessionId"],
 ] as const)("does not upload %s", async (_subject, deleteRecord, idField) => {
-  const { phone } = await setUp();
+  const { phone } = await createUploadFixture();
   const photo = await phone.addPhoto();
 
   await phone.store.write((db) => deleteRecord(db, photo[idField]));
@@ -137,7 +137,7 @@ it.each([
 });
 
 it("leaves a photo to the device that has its file", async () => {
-  const { phone, launchDevice } = await setUp();
+  const { phone, launchDevice } = await createUploadFixture();
   phone.interceptRequests(UPLOAD, neverRespond);
   await phone.addPhoto();
   await flushWorkers();
@@ -148,7 +148,7 @@ it("leaves a photo to the device that has its file", async () => {
 });
 
 it("uploads a photo again after the server has purged its file", async () => {
-  const { server, phone } = await setUp();
+  const { server, phone } = await createUploadFixture();
   await phone.addPhoto();
   await flushWorkers();
   server.photoFiles.clear();

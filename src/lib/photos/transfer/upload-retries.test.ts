@@ -6,7 +6,7 @@ const UPLOAD = "POST /photos";
 const HOUR_MS = 3_600_000;
 
 /** A device that has begun to upload one photo through `fault`. */
-const setUp = async (fault: Interceptor) => {
+const createRetryFixture = async (fault: Interceptor) => {
   const phone = await createSyncFixture().launchDevice();
   phone.interceptRequests(UPLOAD, fault);
   const { id } = await phone.addPhoto();
@@ -16,7 +16,7 @@ const setUp = async (fault: Interceptor) => {
 
 it("retries after 30 seconds, 2 minutes and 10 minutes", async () => {
   const attemptTimes: string[] = [];
-  await setUp((sendRequest) => {
+  await createRetryFixture((sendRequest) => {
     attemptTimes.push(new Date().toISOString().slice(11, 19));
     return dropRequest(sendRequest);
   });
@@ -35,7 +35,7 @@ it.each([
 ])(
   "fails a photo after %s on %i attempts",
   async (_cause, uploadFailureCount, uploadFailure, fault) => {
-    const { phone, id } = await setUp(fault);
+    const { phone, id } = await createRetryFixture(fault);
 
     await jest.runAllTimersAsync();
 
@@ -48,7 +48,7 @@ it.each([
 );
 
 it("uploads a failed photo when the user retries", async () => {
-  const { phone, id } = await setUp(respondWithStatus(503));
+  const { phone, id } = await createRetryFixture(respondWithStatus(503));
   await jest.runAllTimersAsync();
   phone.clearInterceptors();
 
@@ -58,7 +58,7 @@ it("uploads a failed photo when the user retries", async () => {
 });
 
 it("uses no retry for time spent offline", async () => {
-  const { phone, id } = await setUp(respondWithStatus(503));
+  const { phone, id } = await createRetryFixture(respondWithStatus(503));
 
   phone.connectivity.setOnline(false);
   await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -67,7 +67,7 @@ it("uses no retry for time spent offline", async () => {
 });
 
 it("uses no retry when the device goes offline during an upload", async () => {
-  const { phone, id } = await setUp(neverRespond);
+  const { phone, id } = await createRetryFixture(neverRespond);
 
   phone.connectivity.setOnline(false);
   await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -76,7 +76,7 @@ it("uses no retry when the device goes offline during an upload", async () => {
 });
 
 it("uploads at once on reconnecting, without waiting for the retry delay", async () => {
-  const { phone, id } = await setUp(dropRequest);
+  const { phone, id } = await createRetryFixture(dropRequest);
   phone.connectivity.setOnline(false);
   phone.clearInterceptors();
 
@@ -87,7 +87,7 @@ it("uploads at once on reconnecting, without waiting for the retry delay", async
 });
 
 it("keeps the retry schedule across a restart", async () => {
-  const { phone } = await setUp(respondWithStatus(503));
+  const { phone } = await createRetryFixture(respondWithStatus(503));
 
   await phone.killApp();
   await phone.launchApp();
@@ -97,7 +97,7 @@ it("keeps the retry schedule across a restart", async () => {
 });
 
 it("does not wait for a retry that was scheduled before the clock moved back", async () => {
-  const { phone, id } = await setUp(respondWithStatus(503));
+  const { phone, id } = await createRetryFixture(respondWithStatus(503));
   phone.clearInterceptors();
 
   jest.setSystemTime(Date.now() - HOUR_MS);
