@@ -1,4 +1,5 @@
 import { SchedulerRegistry } from '@nestjs/schedule';
+import { freezeClock } from './support/clock.js';
 import { countStatuses } from './support/requests.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -33,6 +34,8 @@ describe('the application', () => {
   });
 
   it('limits an IP address to 120 requests a minute on an auth route, whatever X-Forwarded-For says', async () => {
+    freezeClock();
+
     const statusCounts = await countStatuses(125, (index) =>
       server.http.post('/auth/password').set('X-Forwarded-For', `203.0.113.${index}`).send({}),
     );

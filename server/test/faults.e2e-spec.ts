@@ -9,7 +9,7 @@ import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
-describe('when the database connections drop during a push', () => {
+describe('when the database connections drop', () => {
   const dropConnectionsDuring = async <T>(request: Promise<T>) => {
     const lock = await lockTable(server.environment.databaseUrl, 'photos');
     const [response] = await Promise.all([request, lock.waitForBlockedWrite().then(lock.terminateOtherConnections)]);
@@ -17,7 +17,7 @@ describe('when the database connections drop during a push', () => {
     return response;
   };
 
-  it('the push gets a 500 and stores nothing', async () => {
+  it('a push gets a 500 and stores nothing', async () => {
     const client = await server.signUp();
 
     const response = await dropConnectionsDuring(
@@ -28,7 +28,7 @@ describe('when the database connections drop during a push', () => {
     expect((await client.pullChanges()).changes).toEqual(EMPTY_CHANGES);
   });
 
-  it('the retry stores each record once', async () => {
+  it('the retry of a push stores each record once', async () => {
     const client = await server.signUp();
     const changes = buildChanges(client.user.id);
     await dropConnectionsDuring(client.http.post('/sync').send({ changes }));
@@ -36,6 +36,17 @@ describe('when the database connections drop during a push', () => {
     await client.pushChanges(changes);
 
     expect((await client.pullChanges()).changes).toEqual(changes);
+  });
+
+  it('the retry of an upload stores one photo', async () => {
+    const client = await server.signUp();
+    const photo = await createPendingPhoto(client);
+    const bytes = await buildJpeg();
+    await dropConnectionsDuring(client.uploadPhoto(photo.id, bytes).expect(500));
+
+    await client.uploadPhoto(photo.id, bytes).expect(200);
+
+    expect(await server.environment.listObjectKeys(photo.id)).toHaveLength(2);
   });
 });
 

@@ -1,6 +1,7 @@
 import type { GoogleApiOptions } from '../src/map/google/google-api-client.js';
 import { GoogleTileSource } from '../src/map/google/google-tile-source.js';
 import type { ApiClient } from './support/api-client.js';
+import { freezeClock } from './support/clock.js';
 import {
   createErrorResponder,
   createJsonResponder,
@@ -187,7 +188,7 @@ describe('an upstream failure', () => {
   });
 
   it('pauses requests to Google after a quota error', async () => {
-    vi.setSystemTime(Date.now());
+    freezeClock();
     google.forcedResponder = createErrorResponder(403, 'quotaExceeded');
     await requestTile();
 

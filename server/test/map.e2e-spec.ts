@@ -1,4 +1,5 @@
 import type { ApiClient } from './support/api-client.js';
+import { freezeClock } from './support/clock.js';
 import { useTestServer } from './support/test-server.js';
 
 const VIEWPORT = { colorScheme: 'light', zoom: 14, north: 38.72, south: 38.7, east: -9.12, west: -9.16 };
@@ -58,7 +59,8 @@ describe('map request validation', () => {
 describe('after a user has made 600 map requests in a minute', () => {
   let limitedClient: ApiClient;
 
-  beforeAll(async () => {
+  beforeEach(async () => {
+    freezeClock();
     limitedClient = await server.signUp();
     for (let requestIndex = 0; requestIndex < 600; requestIndex += 1) {
       await limitedClient.http.get('/map/attribution').query(VIEWPORT).expect(200);

@@ -1,10 +1,12 @@
 import { ApiClient, signUp } from './support/api-client.js';
 import { buildChanges, buildPhoto, buildSession, EMPTY_CHANGES } from './support/builders.js';
 import { buildJpeg } from './support/images.js';
-import { createPendingPhoto } from './support/photos.js';
+import { createPendingPhoto, createUploadedPhoto } from './support/photos.js';
+import { countStatuses, createWrongCode } from './support/requests.js';
 import { type ServerProcess, startServerProcess } from './support/server-process.js';
 import { lockTable } from './support/table-lock.js';
 import { useTestEnvironment } from './support/test-environment.js';
+import { TEST_TIMEOUT_MS } from './support/timeout.js';
 
 const environment = useTestEnvironment();
 let server: ServerProcess;
@@ -42,6 +44,24 @@ describe('SIGKILL', () => {
     expect((await client.pullChanges()).changes).toEqual(acknowledgedChanges);
   });
 
+  it('during a push leaves one copy of each record after the retry', async () => {
+    const changes = buildChanges(client.user.id);
+    await killServerDuring(client.http.post('/sync').send({ changes }));
+
+    await client.pushChanges(changes);
+
+    expect((await client.pullChanges()).changes).toEqual(changes);
+  });
+
+  it('during an upload keeps every acknowledged photo', async () => {
+    const acknowledgedPhoto = await createUploadedPhoto(client);
+    const photo = await createPendingPhoto(client);
+
+    await killServerDuring(client.uploadPhoto(photo.id, await buildJpeg()));
+
+    await client.downloadPhoto(acknowledgedPhoto.id).expect(200);
+  });
+
   it('during an upload leaves one stored photo after the retry', async () => {
     const photo = await createPendingPhoto(client);
     const bytes = await buildJpeg();
@@ -54,6 +74,18 @@ describe('SIGKILL', () => {
       `${storageKey}/thumbnail.jpg`,
     ]);
   });
+
+  it('does not restore the attempts of a code', async () => {
+    const { email } = client.user;
+    await client.http.post('/auth/code').send({ email }).expect(204);
+    const code = environment.getLatestCode(email);
+    await countStatuses(5, () => client.http.post('/auth/verify').send({ email, code: createWrongCode(code) }));
+
+    await server.stop('SIGKILL');
+    await restartServer();
+
+    await client.http.post('/auth/verify').send({ email, code }).expect(401);
+  });
 });
 
 describe('SIGTERM', () => {
@@ -64,7 +96,7 @@ describe('SIGTERM', () => {
     await lock.waitForBlockedWrite();
 
     const exit = server.stop('SIGTERM');
-    await vi.waitFor(() => expect(client.http.get('/health')).rejects.toThrow(), 30_000);
+    await vi.waitFor(() => expect(client.http.get('/health')).rejects.toThrow(), TEST_TIMEOUT_MS);
     await Promise.all([lock.release(), push, exit]);
 
     await restartServer();

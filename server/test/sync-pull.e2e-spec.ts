@@ -1,3 +1,4 @@
+import { ThrottlerGuard } from '@nestjs/throttler';
 import type { ApiClient } from './support/api-client.js';
 import { buildPhoto, buildSession, buildSpot, EMPTY_CHANGES } from './support/builders.js';
 import { useTestServer } from './support/test-server.js';
@@ -59,13 +60,15 @@ describe('GET /sync', () => {
   });
 
   it('loses none of 1,000 records from four concurrent writers while a reader polls', async () => {
+    // When commits are slow, the reader polls often enough to reach the rate limit.
+    vi.spyOn(ThrottlerGuard.prototype, 'canActivate').mockResolvedValue(true);
     const client = await server.signUp();
     const pulledIds = new Set<string>();
     let cursor = 0;
     let activeWriterCount = 4;
     const writeRecords = async () => {
-      for (let pushIndex = 0; pushIndex < 125; pushIndex++) {
-        await pushSessionsWithPhotos(client, 1);
+      for (let pushIndex = 0; pushIndex < 25; pushIndex++) {
+        await pushSessionsWithPhotos(client, 5);
       }
     };
     const pullPage = async () => {

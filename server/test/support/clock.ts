@@ -5,3 +5,8 @@ import type { Duration } from 'date-fns';
 export const advanceClock = (duration: Duration): void => {
   vi.setSystemTime(Date.now() + milliseconds(duration));
 };
+
+/** Stops `Date`, so that no rate limit window or backoff ends during a slow test. */
+export const freezeClock = (): void => {
+  vi.setSystemTime(Date.now());
+};

@@ -1,11 +1,10 @@
 import pg from 'pg';
-
-const WAIT_TIMEOUT_MS = 30_000;
+import { TEST_TIMEOUT_MS } from './timeout.js';
 
 type TableLock = {
   /** Resolves when another connection is waiting to write to the table. */
   waitForBlockedWrite: () => Promise<void>;
-  /** Terminates every other connection to the database. */
+  /** Terminates every other connection to the database, and resolves when they have closed. */
   terminateOtherConnections: () => Promise<void>;
   release: () => Promise<void>;
 };
@@ -24,10 +23,10 @@ export const lockTable = async (databaseUrl: string, tableName: string): Promise
 
   return {
     waitForBlockedWrite: async () => {
-      await vi.waitUntil(hasBlockedWrite, WAIT_TIMEOUT_MS);
+      await vi.waitUntil(hasBlockedWrite, TEST_TIMEOUT_MS);
     },
     terminateOtherConnections: async () => {
-      await client.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      await client.query(`SELECT pg_terminate_backend(pid, ${TEST_TIMEOUT_MS}) FROM pg_stat_activity
         WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`);
     },
     release: () => client.end(),
