@@ -52,31 +52,34 @@ export const OverlayProvider = ({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmationContext value={setPending}>
-      <PortalProvider>
-        {/* A flattened view would move the native screens to a new parent whenever `importance` changes. */}
-        <View collapsable={false} importantForAccessibility={importance} style={styles.screens}>
-          {children}
-        </View>
-        {pending && (
-          <ColorSchemeContext value={pending.colorScheme}>
-            <Dialog title={pending.title} onClose={() => closeDialog(false)}>
-              <Text color="textSecondary">{pending.message}</Text>
-              <Button
-                label={pending.confirmLabel}
-                variant={pending.isDestructive ? "danger" : "primary"}
-                onPress={() => closeDialog(true)}
-              />
-              <Button
-                label={pending.cancelLabel ?? t("common.cancel")}
-                variant="secondary"
-                onPress={() => closeDialog(false)}
-              />
-            </Dialog>
-          </ColorSchemeContext>
-        )}
-      </PortalProvider>
+      {/* aria-modal hides a view's siblings from VoiceOver, and a toast must not be one of them. */}
+      <View collapsable={false} style={styles.layer}>
+        <PortalProvider>
+          {/* A flattened view would move the native screens to a new parent whenever `importance` changes. */}
+          <View collapsable={false} importantForAccessibility={importance} style={styles.layer}>
+            {children}
+          </View>
+          {pending && (
+            <ColorSchemeContext value={pending.colorScheme}>
+              <Dialog title={pending.title} onClose={() => closeDialog(false)}>
+                <Text color="textSecondary">{pending.message}</Text>
+                <Button
+                  label={pending.confirmLabel}
+                  variant={pending.isDestructive ? "danger" : "primary"}
+                  onPress={() => closeDialog(true)}
+                />
+                <Button
+                  label={pending.cancelLabel ?? t("common.cancel")}
+                  variant="secondary"
+                  onPress={() => closeDialog(false)}
+                />
+              </Dialog>
+            </ColorSchemeContext>
+          )}
+        </PortalProvider>
+      </View>
     </ConfirmationContext>
   );
 };
 
-const styles = StyleSheet.create({ screens: { flex: 1 } });
+const styles = StyleSheet.create({ layer: { flex: 1 } });

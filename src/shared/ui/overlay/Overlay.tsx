@@ -40,7 +40,7 @@ export const Overlay = ({
       <ColorSchemeContext key={overlayId} value={colorScheme}>
         <Animated.View
           role="dialog"
-          aria-modal
+          aria-modal={importance === "auto"}
           aria-label={accessibilityLabel}
           onAccessibilityEscape={onDismiss}
           importantForAccessibility={importance}

@@ -17,7 +17,9 @@ export const Toast = ({ message, action, onDismiss }: ToastProps): ReactElement 
 
   return (
     <ColorSchemeContext value={invertedScheme}>
-      <View style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+      <View
+        style={[styles.toast, { backgroundColor: colors.textPrimary, borderColor: colors.outline }]}
+      >
         <Text variant="caption" style={styles.message}>
           {message}
         </Text>
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
     borderRadius: RADIUS.control,
   },
   message: { flex: 1, paddingVertical: 14 },
