@@ -23,6 +23,14 @@ it("shows the yearly saving", async () => {
   expect(await screen.findByText("Save 37%")).toBeOnTheScreen();
 });
 
+it("states the selected plan's price and renewal", async () => {
+  await renderApp("/paywall");
+
+  await pressControl("radio", /Monthly/);
+
+  expect(screen.getByText("£3.99 a month. Renews until you cancel.")).toBeOnTheScreen();
+});
+
 it("buys the selected plan", async () => {
   const { api } = await renderApp("/paywall");
   await pressControl("radio", /Monthly/);

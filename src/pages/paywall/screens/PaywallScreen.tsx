@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { PremiumFeature } from "@/domain/premium/plan-limits";
 import { signalPaywallClose } from "@/lib/billing/paywall-signal";
 import { usePlan } from "@/lib/billing/usePlan";
+import { formatPrice } from "@/lib/i18n/format-number";
 import { OfflineBanner } from "@/shared/components/offline-banner/OfflineBanner";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Banner } from "@/shared/ui/banner/Banner";
@@ -32,7 +33,7 @@ export const PaywallScreen = ({
   const { data: plans } = usePlansQuery();
   const { startPurchase, startRestore, isPending, failure } = usePurchaseFlow();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
-  const selectedPlanId = chosenPlanId ?? plans?.[0]?.id;
+  const selectedPlan = plans?.find(({ id }) => id === chosenPlanId) ?? plans?.[0];
 
   useEffect(() => signalPaywallClose, []);
 
@@ -54,17 +55,22 @@ export const PaywallScreen = ({
             message={t("billing.active.message")}
           />
         ) : (
-          <PlanPicker selectedPlanId={selectedPlanId} onSelect={setChosenPlanId} />
+          <PlanPicker selectedPlanId={selectedPlan?.id} onSelect={setChosenPlanId} />
         )}
       </ScreenScroll>
-      {!isPremium && selectedPlanId !== undefined && (
+      {!isPremium && selectedPlan !== undefined && (
         <ScreenFooter>
           <FieldError message={failure && t(`billing.errors.${failure}`)} />
+          <Text variant="footnote" color="textSecondary" align="center">
+            {t(`billing.terms.${selectedPlan.period}`, {
+              price: formatPrice(selectedPlan.price, selectedPlan.currencyCode),
+            })}
+          </Text>
           <Button
             label={t("billing.purchase")}
             isLoading={isPending}
             isDisabled={!isOnline}
-            onPress={() => startPurchase(selectedPlanId)}
+            onPress={() => startPurchase(selectedPlan.id)}
           />
           <LinkButton
             label={t("billing.restore")}

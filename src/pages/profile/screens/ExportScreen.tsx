@@ -24,12 +24,15 @@ export const ExportScreen = (): ReactElement => {
       <ScreenHeader title={t("profile.export.title")} />
       <ScreenScroll>
         <OfflineBanner message={t("profile.export.offlineMessage")} />
-        <EmptyState
-          illustration={<SketchesIllustration />}
-          title={t("profile.export.heading")}
-          message={t("profile.export.message")}
-        />
-        {result && <ExportDownloads {...result} />}
+        {result ? (
+          <ExportDownloads {...result} />
+        ) : (
+          <EmptyState
+            illustration={<SketchesIllustration />}
+            title={t("profile.export.heading")}
+            message={t("profile.export.message")}
+          />
+        )}
       </ScreenScroll>
       <ScreenFooter>
         {error && <FieldError message={getAuthErrorMessage(error)} />}

@@ -38,7 +38,7 @@ export const MediaPicker = ({ selectedMedia, onChange }: MediaPickerProps): Reac
               {t(`common.media.${medium}`)}
             </Text>
             {isSelected && (
-              <View style={styles.tick}>
+              <View style={styles.checkIcon}>
                 <Icon icon={Check} size={16} color="accent" />
               </View>
             )}
@@ -62,5 +62,5 @@ const createStyles = (colors: Colors) =>
     },
     selectedTile: getSelectedStyle(colors),
     mark: { height: 68, marginRight: SPACING.sm },
-    tick: { position: "absolute", top: 6, right: 6 },
+    checkIcon: { position: "absolute", top: 6, right: 6 },
   });

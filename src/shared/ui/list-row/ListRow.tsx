@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, paddingVertical: SPACING.xs },
   value: { maxWidth: "42%" },
 });

@@ -33,7 +33,6 @@ const createStyles = (colors: Colors) =>
     card: {
       ...getSurfaceStyle(colors),
       paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.xs,
     },
     selectedCard: getSelectedStyle(colors),
   });

@@ -25,6 +25,10 @@ export const billing = {
   saving: "Save {{percent}}%",
   monthlyPrice: "{{price}} a month",
   cancelAnyTime: "Cancel any time",
+  terms: {
+    month: "{{price}} a month. Renews until you cancel.",
+    year: "{{price}} a year. Renews until you cancel.",
+  },
   purchase: "Get Premium",
   restore: "Restore purchases",
   welcome: "Welcome to Premium",

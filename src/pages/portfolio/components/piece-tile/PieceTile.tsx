@@ -52,11 +52,15 @@ export const PieceTile = ({
       <Text variant="captionLabel" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      <Text variant="metadata" color="textSecondary">
+      <Text variant="metadata" color="textSecondary" style={styles.metadata}>
         {date} · {medium}
       </Text>
     </Touchable>
   );
 };
 
-const styles = StyleSheet.create({ title: { marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  title: { marginTop: SPACING.xs },
+  // Keeps "22 Dec 2026 · Watercolour" on one line on most phones.
+  metadata: { letterSpacing: -0.5 },
+});
