@@ -3,31 +3,28 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { MapMarker } from "@/lib/services/map-view.types";
 
-type MapViewMarkerProps = { marker: MapMarker; zIndex: number };
+type MapViewMarkerProps = { marker: MapMarker; zIndex: number; onPress: () => void };
 
-export const MapViewMarker = ({
-  marker: { id, coordinates, anchor, accessibilityLabel, content, onPress },
-  zIndex,
-}: MapViewMarkerProps): ReactElement => (
+export const MapViewMarker = ({ marker, zIndex, onPress }: MapViewMarkerProps): ReactElement => (
   <Marker
-    id={id}
-    lngLat={[coordinates.lng, coordinates.lat]}
-    anchor={anchor}
+    id={marker.id}
+    lngLat={[marker.coordinates.lng, marker.coordinates.lat]}
+    anchor={marker.anchor}
     style={{ zIndex }}
     onPress={(event) => {
       // The event would otherwise bubble to the map's onPress.
       event.stopPropagation();
-      onPress?.();
+      onPress();
     }}
   >
     <View
       accessible
-      role={onPress ? "button" : "img"}
-      aria-label={accessibilityLabel}
-      accessibilityActions={onPress && [{ name: "activate" }]}
-      onAccessibilityAction={() => onPress?.()}
+      role={marker.onPress ? "button" : "img"}
+      aria-label={marker.accessibilityLabel}
+      accessibilityActions={marker.onPress && [{ name: "activate" }]}
+      onAccessibilityAction={() => onPress()}
     >
-      {content}
+      {marker.content}
     </View>
   </Marker>
 );

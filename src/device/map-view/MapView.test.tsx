@@ -27,6 +27,18 @@ jest.mock("@maplibre/maplibre-react-native", () => {
 
 const LISBON_CAMERA = { center: { lat: 38.71, lng: -9.14 }, zoom: 13 };
 
+const buildMarker = () => ({
+  id: "spot-1",
+  coordinates: LISBON_CAMERA.center,
+  anchor: "center" as const,
+  accessibilityLabel: "Harbour",
+  content: <View />,
+  onPress: jest.fn(),
+});
+
+const pressMarker = (stopPropagation = jest.fn()) =>
+  fireEvent.press(screen.getByRole("button", { name: "Harbour" }), { stopPropagation });
+
 const renderMap = (props: Partial<MapViewProps> = {}) =>
   render(
     <MapView
@@ -97,20 +109,34 @@ describe("MapView", () => {
   });
 
   it("stops a marker press from reaching the map", () => {
-    const marker = {
-      id: "spot-1",
-      coordinates: LISBON_CAMERA.center,
-      anchor: "center" as const,
-      accessibilityLabel: "Harbour",
-      content: <View />,
-      onPress: jest.fn(),
-    };
+    const marker = buildMarker();
     const stopPropagation = jest.fn();
     renderMap({ markers: [marker] });
 
-    fireEvent.press(screen.getByRole("button", { name: "Harbour" }), { stopPropagation });
+    pressMarker(stopPropagation);
 
     expect(marker.onPress).toHaveBeenCalledTimes(1);
     expect(stopPropagation).toHaveBeenCalledTimes(1);
+  });
+
+  it("ignores a map press that follows a marker press without a new touch", async () => {
+    const onPress = jest.fn();
+    renderMap({ markers: [buildMarker()], onPress });
+    pressMarker();
+
+    await emitMapEvent("press");
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it("reports a map press that follows a new touch", async () => {
+    const onPress = jest.fn();
+    renderMap({ markers: [buildMarker()], onPress });
+    pressMarker();
+
+    await emitMapEvent("touchStart");
+    await emitMapEvent("press");
+
+    expect(onPress).toHaveBeenCalledTimes(1);
   });
 });

@@ -11,7 +11,7 @@ import { type ReactElement, useImperativeHandle, useLayoutEffect, useRef, useSta
 import { useReducedMotion } from "react-native-reanimated";
 import { MapViewMarker } from "@/device/map-view-marker/MapViewMarker";
 import type { MapViewProps, MapViewport } from "@/lib/services/map-view.types";
-import { CAMERA_ANIMATION_MS, NO_PADDING } from "./camera.constant";
+import { CAMERA_ANIMATION_MS, MAX_CAMERA_ZOOM, NO_PADDING } from "./camera.constant";
 
 type CameraMove = (camera: CameraRef) => void;
 
@@ -32,6 +32,7 @@ export const MapView = ({
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
   const isStyleLoadedRef = useRef(false);
+  const isLastTouchOnMarkerRef = useRef(false);
   const pendingMoveRef = useRef<CameraMove>(null);
   const [{ center: initialCenter, zoom: initialZoom }] = useState(initialCamera);
   const duration = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
@@ -76,6 +77,13 @@ export const MapView = ({
     }
   };
 
+  // iOS also reports a map press when the marker that was pressed last is removed or reordered.
+  const handleMapPress = (): void => {
+    if (!isLastTouchOnMarkerRef.current) {
+      onPress?.();
+    }
+  };
+
   return (
     <MapLibreMap
       ref={mapRef}
@@ -93,14 +101,26 @@ export const MapView = ({
           onViewportChange(toViewport(nativeEvent), nativeEvent.userInteraction);
         }
       }}
-      onPress={() => onPress?.()}
+      onTouchStart={() => {
+        isLastTouchOnMarkerRef.current = false;
+      }}
+      onPress={handleMapPress}
     >
       <Camera
         ref={cameraRef}
+        maxZoom={MAX_CAMERA_ZOOM}
         initialViewState={{ center: [initialCenter.lng, initialCenter.lat], zoom: initialZoom }}
       />
       {markers.map((marker, index) => (
-        <MapViewMarker key={marker.id} marker={marker} zIndex={index} />
+        <MapViewMarker
+          key={marker.id}
+          marker={marker}
+          zIndex={index}
+          onPress={() => {
+            isLastTouchOnMarkerRef.current = true;
+            marker.onPress?.();
+          }}
+        />
       ))}
     </MapLibreMap>
   );

@@ -16,7 +16,11 @@ import {
   useState,
 } from "react";
 import { StyleSheet, View } from "react-native";
-import { CAMERA_ANIMATION_MS, NO_PADDING } from "@/device/map-view/camera.constant";
+import {
+  CAMERA_ANIMATION_MS,
+  MAX_CAMERA_ZOOM,
+  NO_PADDING,
+} from "@/device/map-view/camera.constant";
 import type { MapViewProps } from "@/lib/services/map-view.types";
 
 // Tile requests fail in normal use: while offline, and when the page unloads.
@@ -57,6 +61,7 @@ export const PreviewMapView = ({
         container,
         center: initialCamera.center,
         zoom: initialCamera.zoom,
+        maxZoom: MAX_CAMERA_ZOOM,
         attributionControl: false,
         dragRotate: false,
         touchPitch: false,
