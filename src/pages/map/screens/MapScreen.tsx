@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 import type { MapViewport } from "@/lib/services/map-view.types";
 import { useSpotSummariesQuery } from "@/lib/spots/useSpotSummariesQuery";
@@ -25,6 +25,11 @@ export const MapScreen = ({ isNearbyRequested, linkedSpotId }: MapScreenProps): 
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
   const showMap = (): void => setIsListRequested(false);
+  const showList = (): void => {
+    setIsListRequested(true);
+    // A later link to Nearby is detected only if it changes the param.
+    router.setParams({ nearby: "0" });
+  };
   useAndroidBack(showMap, isFocused && isOnline && isListRequested);
 
   // A link to Nearby or to a spot must show the map even if the list was left open.
@@ -47,7 +52,7 @@ export const MapScreen = ({ isNearbyRequested, linkedSpotId }: MapScreenProps): 
               linkedSpotId={linkedSpotId}
               viewport={viewport}
               onViewportChange={setViewport}
-              onShowList={() => setIsListRequested(true)}
+              onShowList={showList}
             />
           )
         }

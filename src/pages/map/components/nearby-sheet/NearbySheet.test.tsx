@@ -3,7 +3,8 @@ import { buildSpot } from "@test/builders/records";
 import { CHAPEL_GREEN, PALACE_PARK } from "@test/fakes/FakePlacesApi";
 import { advanceTime, pressButton, pressControl } from "@test/render-app";
 import { panMap, renderMapApp } from "@test/render-map";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 
 // The library's mock leaves out the handle, which holds this sheet's title and filters.
@@ -145,12 +146,30 @@ it("lists the places on a retry after a failure", async () => {
   expect(await screen.findByText("3 places nearby")).toBeOnTheScreen();
 });
 
-it("gives up on a position request that never settles", async () => {
+it("times out a position request that never settles", async () => {
   await renderMapApp(NEARBY_URL, { locationOutcome: "pending" });
 
   await advanceTime(10_000);
 
   expect(await screen.findByText("Your position could not be found")).toBeOnTheScreen();
+});
+
+it("opens for a link after the spot list replaced it", async () => {
+  await renderMapApp(NEARBY_URL);
+  await pressButton("My spots");
+
+  act(() => router.navigate(NEARBY_URL));
+
+  expect(await screen.findByText("3 places nearby")).toBeOnTheScreen();
+});
+
+it("opens for a link while a spot's sheet is open", async () => {
+  await renderMapApp("/map", { spots: [buildSpot(offsetCoordinates(CHAPEL_GREEN, 200))] });
+  await pressButton("Harbour wall, No visits yet");
+
+  act(() => router.navigate(NEARBY_URL));
+
+  expect(await screen.findByText("3 places nearby")).toBeOnTheScreen();
 });
 
 it("stays closed for a link while location is denied", async () => {

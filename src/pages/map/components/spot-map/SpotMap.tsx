@@ -98,6 +98,13 @@ export const SpotMap = ({
     nearby.setAreaCenter(areaCenter);
   };
 
+  // A link can open Nearby while the map is panned away or another sheet is open.
+  const [wasNearbyRequested, setWasNearbyRequested] = useState(isNearbyRequested);
+  if (isNearbyRequested !== wasNearbyRequested) {
+    setWasNearbyRequested(isNearbyRequested);
+    searchAround(null);
+  }
+
   return (
     <View onLayout={layout.handleLayout} style={styles.map}>
       <MapView
@@ -135,10 +142,7 @@ export const SpotMap = ({
           isNearbyOpen={isNearbyOpen}
           hasNearbyFailed={nearby.failure === "network" || nearby.failure === "server"}
           onShowList={onShowList}
-          onToggleNearby={() => {
-            searchAround(null);
-            router.setParams({ nearby: isNearbyOpen ? "0" : "1" });
-          }}
+          onToggleNearby={() => router.setParams({ nearby: isNearbyOpen ? "0" : "1" })}
           onAddSpot={addSpotAtCenter}
           onLocate={(currentPosition) => {
             searchAround(null);
