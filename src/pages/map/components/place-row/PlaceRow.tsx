@@ -18,6 +18,7 @@ import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
+import { useWindowClass } from "../../hooks/useWindowClass";
 
 const THUMBNAIL_SIZE = 44;
 
@@ -31,6 +32,7 @@ type PlaceRowProps = {
 export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps): ReactElement => {
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
+  const { isNarrow } = useWindowClass();
   const styles = useStyles(createStyles);
   const route = position && {
     distanceMeters: calculateDistanceMeters(position, place),
@@ -41,11 +43,11 @@ export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps
 
   return (
     <Touchable
-      aria-selected={isSelected || undefined}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <SpotThumbnail spotType={place.type} size={THUMBNAIL_SIZE} />
+      {!isNarrow && <SpotThumbnail spotType={place.type} size={THUMBNAIL_SIZE} />}
       <View style={styles.labels}>
         <Text variant="label" numberOfLines={2}>
           {place.name}
