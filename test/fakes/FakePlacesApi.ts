@@ -42,6 +42,8 @@ export class FakePlacesApi {
   searchOutcome: "success" | "networkError" | "serverError" | "pending" = "success";
   /** Null answers 502, as the server does when Google fails. */
   attribution: MapAttribution | null = { provider: "google", copyright: "Map data ©2027 Google" };
+  /** The server answers 503 when the tile quota is exhausted. */
+  tileStatus = 200;
 
   constructor({ api, services }: TestDevice) {
     api.nearbyPlaces = [PALACE_PARK, SIGNAL_POINT, RIVERSIDE_GARDEN, CHAPEL_GREEN];
@@ -49,6 +51,9 @@ export class FakePlacesApi {
       const { pathname } = new URL(input instanceof Request ? input.url : input);
       if (pathname === "/map/attribution") {
         return Response.json(this.attribution, { status: this.attribution ? 200 : 502 });
+      }
+      if (pathname.startsWith("/map/tiles/")) {
+        return new Response(null, { status: this.tileStatus });
       }
       switch (pathname === "/nearby" ? this.searchOutcome : "success") {
         case "success":

@@ -3,7 +3,7 @@ import type { Coordinates } from "@/domain/records/spot";
 import { wrapLongitude } from "./geodesy";
 
 // Web Mercator does not reach the poles.
-const MAX_MAP_LATITUDE = 85;
+export const MAX_MAP_LATITUDE = 85;
 // About 200 m, so that one very near point does not zoom the map in to a single building.
 const MIN_HALF_SPAN_DEGREES = 0.002;
 

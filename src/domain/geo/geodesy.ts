@@ -2,8 +2,9 @@ import { getDistance, getGreatCircleBearing } from "geolib";
 import sortBy from "lodash/sortBy";
 import type { Coordinates } from "@/domain/records/spot";
 
-const FULL_TURN_DEGREES = 360;
+export const FULL_TURN_DEGREES = 360;
 const HALF_TURN_DEGREES = 180;
+export const RADIANS_PER_DEGREE = Math.PI / HALF_TURN_DEGREES;
 const WALKING_METERS_PER_MINUTE = 80;
 const MAX_WALKING_MINUTES = 90;
 

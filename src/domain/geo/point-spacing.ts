@@ -1,9 +1,8 @@
 import type { Coordinates } from "@/domain/records/spot";
-import { calculateDistanceMeters } from "./geodesy";
+import { calculateDistanceMeters, RADIANS_PER_DEGREE } from "./geodesy";
 
 // Web Mercator with 512-point tiles, at the equator.
 const METERS_PER_POINT_AT_ZOOM_0 = 78_271.5;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Keeps each point that is drawn at least `spacingPt` from every earlier kept point at `zoom`. */
 export const selectSpacedPoints = <T extends Coordinates>(

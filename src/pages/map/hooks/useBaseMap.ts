@@ -8,6 +8,7 @@ import { useServices } from "@/lib/services/ServicesContext";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import type { ColorScheme } from "@/theme/colors.constant";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
+import { useTileProbeQuery } from "./useTileProbeQuery";
 
 const TILE_SIZE_PT = 256;
 const LAND_COLORS: Record<ColorScheme, string> = { light: "#EDE8DC", dark: "#1C1D21" };
@@ -16,12 +17,13 @@ export type BaseMap = Pick<MapViewProps, "mapStyle" | "authorization"> & {
   /** Null while no tiles are drawn. */
   attribution: MapAttribution | null;
   failure: "offline" | "unconfigured" | "failed" | null;
-  retry: () => void;
+  reloadTiles: () => void;
 };
 
 const buildMapStyle = (
   colorScheme: ColorScheme,
   tileUrl: string | null,
+  reloadCount: number,
 ): MapViewProps["mapStyle"] => {
   const landLayer = {
     id: "land",
@@ -31,10 +33,12 @@ const buildMapStyle = (
   if (tileUrl === null) {
     return { version: 8, sources: {}, layers: [landLayer] };
   }
+  // A new source id makes the map request the tiles that failed again.
+  const sourceId = `streets-${reloadCount}`;
   return {
     version: 8,
-    sources: { streets: { type: "raster", tiles: [tileUrl], tileSize: TILE_SIZE_PT } },
-    layers: [landLayer, { id: "streets", type: "raster", source: "streets" }],
+    sources: { [sourceId]: { type: "raster", tiles: [tileUrl], tileSize: TILE_SIZE_PT } },
+    layers: [landLayer, { id: "streets", type: "raster", source: sourceId }],
   };
 };
 
@@ -44,6 +48,7 @@ export const useBaseMap = (viewport: MapViewport | null): BaseMap => {
   const { api, token } = useAccount();
   const { colorScheme } = useAppTheme();
   const isOnline = useIsOnline();
+  const [reloadCount, setReloadCount] = useState(0);
 
   const query = viewport && { colorScheme, zoom: viewport.zoom, ...viewport.bounds };
   const { data, isError, refetch } = useQuery({
@@ -62,6 +67,7 @@ export const useBaseMap = (viewport: MapViewport | null): BaseMap => {
   }
   const isUnconfigured = latestAttribution?.provider === "none";
   const attribution = isUnconfigured ? null : (latestAttribution ?? null);
+  const probeQuery = useTileProbeQuery(isOnline && attribution ? viewport : null);
 
   const getFailure = (): BaseMap["failure"] => {
     if (!isOnline) {
@@ -70,15 +76,24 @@ export const useBaseMap = (viewport: MapViewport | null): BaseMap => {
     if (isUnconfigured) {
       return "unconfigured";
     }
-    return isError ? "failed" : null;
+    return isError || probeQuery.isError ? "failed" : null;
+  };
+
+  const reloadTiles = (): void => {
+    setReloadCount(reloadCount + 1);
+    void refetch();
+    if (probeQuery.isError) {
+      void probeQuery.refetch();
+    }
   };
 
   const urlPrefix = `${apiBaseUrl}/map/tiles/`;
+  const tileUrl = attribution && `${urlPrefix}${colorScheme}/{z}/{x}/{y}`;
   return {
-    mapStyle: buildMapStyle(colorScheme, attribution && `${urlPrefix}${colorScheme}/{z}/{x}/{y}`),
+    mapStyle: buildMapStyle(colorScheme, tileUrl, reloadCount),
     authorization: { urlPrefix, token },
     attribution,
     failure: getFailure(),
-    retry: () => void refetch(),
+    reloadTiles,
   };
 };

@@ -29,7 +29,7 @@ export type NearbySearch = {
   setPlaceType: (placeType: PlaceType | undefined) => void;
   /** Null searches around the user. */
   setAreaCenter: (center: Coordinates | null) => void;
-  retry: () => void;
+  retrySearch: () => void;
 };
 
 export const useNearbySearch = ({
@@ -84,6 +84,6 @@ export const useNearbySearch = ({
     placeType,
     setPlaceType,
     setAreaCenter,
-    retry: () => void (center === null ? refreshPosition() : refetch()),
+    retrySearch: () => void (center === null ? refreshPosition() : refetch()),
   };
 };

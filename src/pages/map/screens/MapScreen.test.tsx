@@ -111,6 +111,25 @@ describe("streets", () => {
 
     expect(await screen.findByText("Schematic map")).toBeOnTheScreen();
   });
+
+  it("shows a notice when tiles fail while attribution succeeds", async () => {
+    await renderMapApp("/map", { server: { tileStatus: 503 } });
+
+    expect(await screen.findByText("The streets could not be loaded")).toBeOnTheScreen();
+  });
+
+  it.each([
+    [200, 0],
+    [503, 1],
+  ])("after a retry with tile status %d shows %d notices", async (tileStatus, expectedCount) => {
+    const { placesApi } = await renderMapApp("/map", { server: { tileStatus: 503 } });
+    await screen.findByText("The streets could not be loaded");
+    placesApi.tileStatus = tileStatus;
+
+    await pressButton("Try again");
+
+    expect(screen.queryAllByText("The streets could not be loaded")).toHaveLength(expectedCount);
+  });
 });
 
 describe("pins", () => {

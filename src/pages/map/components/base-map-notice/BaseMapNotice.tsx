@@ -10,7 +10,7 @@ const FAILURE_ICONS = { offline: WifiOff, unconfigured: KeyRound, failed: Triang
 
 /** Says why the map shows no streets. */
 export const BaseMapNotice = ({
-  baseMap: { failure, retry },
+  baseMap: { failure, reloadTiles },
 }: {
   baseMap: BaseMap;
 }): ReactElement | null => {
@@ -24,7 +24,9 @@ export const BaseMapNotice = ({
       icon={FAILURE_ICONS[failure]}
       title={t(`map.baseMap.${failure}.title`)}
       message={t(`map.baseMap.${failure}.message`)}
-      action={failure === "failed" ? { label: t("common.tryAgain"), onPress: retry } : undefined}
+      action={
+        failure === "failed" ? { label: t("common.tryAgain"), onPress: reloadTiles } : undefined
+      }
     />
   );
 };

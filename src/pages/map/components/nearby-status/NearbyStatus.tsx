@@ -31,7 +31,7 @@ export const NearbyStatus = ({ search }: { search: NearbySearch }): ReactElement
         icon={FAILURE_ICONS[failure]}
         title={t(`map.nearby.failures.${failure}.title`)}
         message={t(`map.nearby.failures.${failure}.message`)}
-        action={{ label: t("common.tryAgain"), onPress: search.retry }}
+        action={{ label: t("common.tryAgain"), onPress: search.retrySearch }}
       />
     );
   }

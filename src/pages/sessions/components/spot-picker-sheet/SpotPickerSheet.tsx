@@ -40,7 +40,7 @@ export const SpotPickerSheet = ({
   const [isAddingSpot, setIsAddingSpot] = useState(false);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasNoSpot = spotsQuery.data?.every((spot) => spot.id !== selectedSpotId) ?? false;
-  const tick = <Icon icon={Check} color="accent" />;
+  const checkIcon = <Icon icon={Check} color="accent" />;
 
   const selectSpot = (spotId: string | null): void => {
     onSelect(spotId);
@@ -76,7 +76,7 @@ export const SpotPickerSheet = ({
         />
         <Touchable role="radio" aria-checked={hasNoSpot} onPress={() => selectSpot(null)}>
           <ListRow icon={MapPinOff} label={t("common.noSpot")}>
-            {hasNoSpot && tick}
+            {hasNoSpot && checkIcon}
           </ListRow>
         </Touchable>
       </ListGroup>
@@ -94,7 +94,7 @@ export const SpotPickerSheet = ({
                     onPress={() => selectSpot(spot.id)}
                   >
                     <SpotRow spot={spot} position={position} thumbnailSize={THUMBNAIL_SIZE}>
-                      {spot.id === selectedSpotId && tick}
+                      {spot.id === selectedSpotId && checkIcon}
                     </SpotRow>
                   </Touchable>
                 ))}
