@@ -56,6 +56,14 @@ it("describes the color chart in text", async () => {
   expect(screen.getByLabelText("Azure 67%, Red 33%")).toBeOnTheScreen();
 });
 
+it("names no leading color when two are tied", async () => {
+  const sessions = times(3, () => buildSession({ palette: ["#3f7f9c", "#cf4630"] }));
+
+  await openInsights({ sessions });
+
+  expect(screen.getByText("No single colour leads your palette")).toBeOnTheScreen();
+});
+
 it("explains the cards that have no data", async () => {
   await openInsights({ sessions: times(3, () => buildSession()) });
 
@@ -125,6 +133,15 @@ it("pages the calendar back to the first session's month", async () => {
 
   expect(screen.getByLabelText("Day with a session: 1 Apr")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Previous month" })).toBeDisabled();
+});
+
+it("opens the paywall from a month with locked days", async () => {
+  await openInsights();
+  await pressButton("Previous month");
+
+  await pressButton("See earlier days with Premium");
+
+  expect(screen.getByLabelText(PAYWALL_LABEL)).toBeOnTheScreen();
 });
 
 it("opens the paywall for a month outside the free range", async () => {

@@ -22,6 +22,7 @@ export const insights = {
   colors: {
     topic: "Your colours",
     finding: "{{hue}} tones lead your palette",
+    tieFinding: "No single colour leads your palette",
     share: "{{percent}}%",
     emptyFinding: "No colours noted yet",
     emptyMessage: "Add swatches to a session and your favourites will gather here.",
@@ -85,6 +86,7 @@ export const insights = {
     summary_zero: "No days with a session",
     summary_one: "Day with a session: {{dates}}",
     summary_other: "Days with a session: {{dates}}",
+    unlock: "See earlier days with Premium",
     previous: "Previous month",
     next: "Next month",
   },

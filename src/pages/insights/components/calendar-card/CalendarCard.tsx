@@ -12,6 +12,7 @@ import { formatDate } from "@/lib/i18n/format-date";
 import { usePremiumGate } from "@/shared/hooks/usePremiumGate";
 import { useToday } from "@/shared/hooks/useToday";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
 import { CalendarGrid } from "../calendar-grid/CalendarGrid";
@@ -26,16 +27,16 @@ export const CalendarCard = ({ sessions, unlockedFrom }: CalendarCardProps): Rea
   const [month, setMonth] = useState(() => getPeriod("month", today));
   const weeks = buildCalendarWeeks(sessions, month, unlockedFrom);
   const practicedDayCount = weeks.flat().filter((day) => day.session).length;
-  const finding =
-    month.startDate < unlockedFrom
-      ? t("insights.calendar.partialFinding", {
-          count: practicedDayCount,
-          date: formatDate(unlockedFrom, "dayMonth"),
-        })
-      : t("insights.calendar.finding", {
-          count: practicedDayCount,
-          month: formatDate(month.startDate, "month"),
-        });
+  const hasLockedDays = month.startDate < unlockedFrom;
+  const finding = hasLockedDays
+    ? t("insights.calendar.partialFinding", {
+        count: practicedDayCount,
+        date: formatDate(unlockedFrom, "dayMonth"),
+      })
+    : t("insights.calendar.finding", {
+        count: practicedDayCount,
+        month: formatDate(month.startDate, "month"),
+      });
 
   const showPreviousMonth = async (): Promise<void> => {
     const previousMonth = getPeriod("month", shiftDate(month.startDate, -1));
@@ -64,6 +65,12 @@ export const CalendarCard = ({ sessions, unlockedFrom }: CalendarCardProps): Rea
         />
       </View>
       <CalendarGrid weeks={weeks} />
+      {hasLockedDays && (
+        <LinkButton
+          label={t("insights.calendar.unlock")}
+          onPress={() => requirePremium("insightDays")}
+        />
+      )}
     </InsightCard>
   );
 };

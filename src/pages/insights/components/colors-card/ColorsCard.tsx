@@ -14,7 +14,7 @@ const CHART_HEIGHT = 56;
 export const ColorsCard = ({ usages }: { usages: ColorUsage[] }): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [topUsage] = usages;
+  const [topUsage, secondUsage] = usages;
 
   if (topUsage === undefined) {
     return (
@@ -26,6 +26,10 @@ export const ColorsCard = ({ usages }: { usages: ColorUsage[] }): ReactElement =
     );
   }
 
+  const finding =
+    secondUsage?.share === topUsage.share
+      ? t("insights.colors.tieFinding")
+      : t("insights.colors.finding", { hue: t(`insights.hues.${topUsage.bucket}`) });
   const totalShare = sumBy(usages, "share");
   const segments = usages.map(({ bucket, meanColor, share }, index) => ({
     name: t(`insights.hues.${bucket}`),
@@ -36,10 +40,7 @@ export const ColorsCard = ({ usages }: { usages: ColorUsage[] }): ReactElement =
   }));
 
   return (
-    <InsightCard
-      topic={t("insights.colors.topic")}
-      finding={t("insights.colors.finding", { hue: t(`insights.hues.${topUsage.bucket}`) })}
-    >
+    <InsightCard topic={t("insights.colors.topic")} finding={finding}>
       <View
         accessible
         role="img"
