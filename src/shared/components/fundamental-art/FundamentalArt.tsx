@@ -9,6 +9,8 @@ import { RADIUS } from "@/theme/layout.constant";
 const VALUE_STEPS = ["#F1EEE6", "#C6C1B6", "#8C867A", "#514E47", PIGMENTS.black];
 const SOFT_EDGE_OFFSETS = range(0, 20, 1.25);
 
+const OUTLINE_COLOR = "rgba(128, 128, 128, 0.5)";
+
 const DRAWINGS: Record<Fundamental, ReactNode> = {
   value: VALUE_STEPS.map((fill, index) => (
     <Rect key={fill} x={index * 12} width={60 - index * 12} height={60} fill={fill} />
@@ -80,6 +82,8 @@ export const FundamentalArt = ({ fundamental, size }: FundamentalArtProps): Reac
   <View aria-hidden style={styles.frame}>
     <Svg width={size} height={size} viewBox="0 0 60 60">
       {DRAWINGS[fundamental]}
+      {/* Separates the drawings' black and white areas from the surface of either theme. */}
+      <Rect width={60} height={60} fill="none" stroke={OUTLINE_COLOR} />
     </Svg>
   </View>
 );
