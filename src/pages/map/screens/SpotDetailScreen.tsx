@@ -10,13 +10,13 @@ import { useTranslation } from "react-i18next";
 import { deleteSpot } from "@/lib/database/repositories/spot-repository";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
+import { useDestructiveAction } from "@/shared/hooks/useDestructiveAction";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { useStartSession } from "@/shared/hooks/useStartSession";
 import { navigateBack } from "@/shared/navigation/navigate-back";
 import { Button } from "@/shared/ui/button/Button";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { MenuSheet } from "@/shared/ui/menu-sheet/MenuSheet";
-import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
@@ -31,7 +31,7 @@ export const SpotDetailScreen = ({ spotId }: { spotId: string }): ReactElement =
   const { t } = useTranslation();
   const historyQuery = useSpotHistoryQuery(spotId);
   const startSession = useStartSession();
-  const requestConfirmation = useConfirmation();
+  const confirmAction = useDestructiveAction();
   const deleteMutation = useLocalMutation(deleteSpot);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isOnline = useIsOnline();
@@ -42,22 +42,19 @@ export const SpotDetailScreen = ({ spotId }: { spotId: string }): ReactElement =
     onPress: (): void => router.dismissTo({ pathname: "/map", params: { spotId } }),
   };
 
-  const confirmDeletion = async ({ spot, visits }: SpotHistory): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = ({ spot, visits }: SpotHistory): Promise<void> =>
+    confirmAction({
       title: t("spots.deletion.title", { name: spot.name }),
       message: t("spots.deletion.message", { count: visits.length }),
       confirmLabel: t("spots.deletion.action"),
-      isDestructive: true,
+      onConfirm: () =>
+        deleteMutation.mutate(spotId, {
+          onSuccess: () => {
+            navigateBack();
+            showToast({ message: t("spots.deletion.done") });
+          },
+        }),
     });
-    if (isConfirmed) {
-      deleteMutation.mutate(spotId, {
-        onSuccess: () => {
-          navigateBack();
-          showToast({ message: t("spots.deletion.done") });
-        },
-      });
-    }
-  };
 
   return (
     <Screen>

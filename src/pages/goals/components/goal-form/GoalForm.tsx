@@ -9,13 +9,13 @@ import { buildResumePatch, isGoalOngoing } from "@/domain/goals/goal-progress";
 import type { PracticeEntry } from "@/domain/progress/practice-history";
 import type { Goal } from "@/domain/records/goal";
 import type { RecordPatch } from "@/domain/records/synced-record";
+import { useDestructiveAction } from "@/shared/hooks/useDestructiveAction";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
 import { useToday } from "@/shared/hooks/useToday";
 import { navigateBack } from "@/shared/navigation/navigate-back";
 import { Button } from "@/shared/ui/button/Button";
 import { ListGroup } from "@/shared/ui/list-group/ListGroup";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
-import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
@@ -30,7 +30,7 @@ type GoalFormProps = { goal: Goal | undefined; history: PracticeEntry[] };
 export const GoalForm = ({ goal, history }: GoalFormProps): ReactElement => {
   const { t } = useTranslation();
   const today = useToday();
-  const requestConfirmation = useConfirmation();
+  const confirmAction = useDestructiveAction();
   const {
     control,
     handleSubmit,
@@ -55,17 +55,13 @@ export const GoalForm = ({ goal, history }: GoalFormProps): ReactElement => {
 
   const resumeGoal = (): Promise<void> => saveGoal(({ endsOn }) => buildResumePatch(endsOn, today));
 
-  const confirmDelete = async (savedGoal: Goal): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = (savedGoal: Goal): Promise<void> =>
+    confirmAction({
       title: t("goals.editor.deleteTitle"),
       message: t("goals.editor.deleteMessage"),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
+      onConfirm: () => removeGoal(savedGoal),
     });
-    if (isConfirmed) {
-      await removeGoal(savedGoal);
-    }
-  };
 
   return (
     <>
@@ -84,7 +80,7 @@ export const GoalForm = ({ goal, history }: GoalFormProps): ReactElement => {
                 <ListRow icon={ArchiveRestore} label={t("goals.editor.resume")} />
               </Touchable>
             )}
-            <Touchable onPress={() => confirmDelete(goal)}>
+            <Touchable onPress={() => confirmDeletion(goal)}>
               <ListRow icon={Trash} label={t("goals.editor.delete")} isDestructive />
             </Touchable>
           </ListGroup>
