@@ -15,11 +15,12 @@ const buildTwoSessions = () => buildSessionsOn(["2027-06-08", "2027-06-10"]);
 
 describe("check 7: a goal of 3 sessions a week with 2 logged", () => {
   it("shows achieved after a third session is saved", async () => {
-    await renderApp("/", {
+    await renderApp("/timer", {
       goals: [buildGoal({ target: 3 })],
       sessions: buildTwoSessions(),
       drafts: [buildDraft()],
     });
+    await pressButton("Minimise");
     expect(await screen.findByText("2 of 3")).toBeOnTheScreen();
 
     await saveRunningSession();
@@ -38,7 +39,8 @@ describe("check 8: Insights with two sessions logged", () => {
   });
 
   it("shows charts after a third session", async () => {
-    await renderApp("/", { sessions: buildTwoSessions(), drafts: [buildDraft()] });
+    await renderApp("/timer", { sessions: buildTwoSessions(), drafts: [buildDraft()] });
+    await pressButton("Minimise");
     await saveRunningSession();
 
     await pressButton("Insights");
