@@ -1,4 +1,4 @@
-export type LabelledAction = {
+export type LabeledAction = {
   label: string;
   onPress: () => void;
   accessibilityLabel?: string;

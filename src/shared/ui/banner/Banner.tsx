@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { LabelledAction } from "@/shared/ui/action.types";
+import type { LabeledAction } from "@/shared/ui/action.types";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { Text } from "@/shared/ui/text/Text";
@@ -14,7 +14,7 @@ type BannerProps = {
   title: string;
   message?: string;
   tone?: "accent" | "success" | "warning" | "error";
-  action?: LabelledAction;
+  action?: LabeledAction;
 };
 
 export const Banner = ({

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { LabelledAction } from "@/shared/ui/action.types";
+import type { LabeledAction } from "@/shared/ui/action.types";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
 
-type SectionHeaderProps = { title: string; detail?: string; action?: LabelledAction };
+type SectionHeaderProps = { title: string; detail?: string; action?: LabeledAction };
 
 export const SectionHeader = ({ title, detail, action }: SectionHeaderProps): ReactElement => (
   <View style={styles.row}>

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { LabelledAction } from "@/shared/ui/action.types";
+import type { LabeledAction } from "@/shared/ui/action.types";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { Text } from "@/shared/ui/text/Text";
 import { ColorSchemeContext } from "@/theme/ColorSchemeContext";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { RADIUS, SPACING } from "@/theme/layout.constant";
 
-export type ToastContent = { message: string; action?: LabelledAction };
+export type ToastContent = { message: string; action?: LabeledAction };
 
 type ToastProps = ToastContent & { onDismiss: () => void };
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { LabelledAction } from "@/shared/ui/action.types";
+import type { LabeledAction } from "@/shared/ui/action.types";
 import { Banner } from "@/shared/ui/banner/Banner";
 import { Button } from "@/shared/ui/button/Button";
 import { SPACING } from "@/theme/layout.constant";
@@ -10,7 +10,7 @@ type NearbyMessageProps = {
   icon: LucideIcon;
   title: string;
   message: string;
-  action: LabelledAction;
+  action: LabeledAction;
 };
 
 /** An empty or error state that is short enough for the collapsed Nearby sheet. */

@@ -4,7 +4,7 @@ import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { LabelledAction } from "@/shared/ui/action.types";
+import type { LabeledAction } from "@/shared/ui/action.types";
 import { Button } from "@/shared/ui/button/Button";
 import { SPACING } from "@/theme/layout.constant";
 import { useWindowClass } from "../../hooks/useWindowClass";
@@ -14,7 +14,7 @@ import { LightCard } from "../light-card/LightCard";
 type OverviewBodyProps = {
   location: NamedLocation;
   /** Shown beside "Open in Maps". */
-  action: LabelledAction & { icon: LucideIcon };
+  action: LabeledAction & { icon: LucideIcon };
   onStartSession: () => void;
 };
 
