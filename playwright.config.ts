@@ -29,8 +29,7 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: "expo export dev/preview --platform web && tsx e2e/support/serve-preview.ts",
-      env: { EXPO_PUBLIC_API_URL: API_BASE_URL },
+      command: "tsx e2e/support/serve-preview.ts",
       url: PREVIEW_URL,
       timeout: 900_000,
       reuseExistingServer: !process.env.CI,
