@@ -4,6 +4,25 @@ import { expect, type Page, test } from "@playwright/test";
 import { seedAccountCopy, signInWithPassword } from "./support/accounts";
 import { buildDemoPath, listRoutePatterns } from "./support/routes";
 
+// These routes show state that another screen creates, so they are opened through its buttons.
+const BUTTON_NAMES_FROM_HOME: Record<string, string[]> = {
+  "/timer": ["Start session"],
+  "/drafts/past": ["See all", "Log a past session"],
+  "/palette": ["See all", "Log a past session", "Pick colours"],
+};
+
+const openRoute = async (page: Page, path: string): Promise<void> => {
+  const buttonNames = BUTTON_NAMES_FROM_HOME[path] ?? [];
+  await page.goto(buttonNames.length > 0 ? "/" : path, { waitUntil: "networkidle" });
+  for (const name of buttonNames) {
+    await page.getByRole("button", { name }).first().click();
+  }
+  await page.waitForURL((url) => url.pathname === path.split("?")[0]);
+  await page.getByRole("button").first().waitFor();
+  await expect(page.getByTestId("skeleton")).toHaveCount(0);
+  await expect(page.getByText("Nothing here", { exact: true })).toBeHidden();
+};
+
 const findSeriousViolations = async (page: Page): Promise<string[]> => {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -18,11 +37,7 @@ const auditRoute = async (page: Page, path: string): Promise<string[]> => {
   page.on("console", (message) => message.type() === "error" && problems.push(message.text()));
   page.on("pageerror", (error) => problems.push(error.message));
 
-  await page.goto(path, { waitUntil: "networkidle" });
-  await page.getByRole("button").first().waitFor();
-  await expect(page.getByTestId("skeleton")).toHaveCount(0);
-  await expect(page.getByText("Nothing here", { exact: true })).toBeHidden();
-
+  await openRoute(page, path);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     problems.push(...(await findSeriousViolations(page)));
@@ -42,17 +57,11 @@ test.describe("signed in", () => {
   test.beforeAll(async ({ browser }) => {
     page = await (await browser.newContext()).newPage();
     await signInWithPassword(page, await seedAccountCopy(PREMIUM_DEMO_ACCOUNT));
-    // /timer and /drafts/past each need a draft.
-    await page.getByRole("button", { name: "Start session" }).click();
-    await page.getByRole("button", { name: "End session" }).waitFor();
-    await page.goto("/sessions");
-    await page.getByRole("button", { name: "Log a past session" }).first().click();
-    await page.getByRole("button", { name: "Save session" }).waitFor();
   });
 
   test.afterAll(() => page.context().close());
 
-  for (const routePattern of listRoutePatterns("(app)")) {
+  for (const routePattern of listRoutePatterns("(app)").sort()) {
     test(`${routePattern} has no console error and no serious axe finding`, async () => {
       expect(await auditRoute(page, buildDemoPath(routePattern))).toEqual([]);
     });

@@ -28,6 +28,6 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 
 // A ScrollView has no native view in Jest, so there is no offset to observe.
-jest.mock("react-native-reanimated/src/hook/useScrollOffset", () => ({
+jest.mock("react-native-reanimated/lib/module/hook/useScrollOffset", () => ({
   useScrollOffset: () => require("react-native-reanimated").useSharedValue(0),
 }));
