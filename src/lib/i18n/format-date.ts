@@ -1,7 +1,14 @@
+import { daysInWeek } from "date-fns/constants";
 import { getCalendars } from "expo-localization";
+import inRange from "lodash/inRange";
 import memoize from "lodash/memoize";
 import type { LocalDate, Timestamp } from "@/domain/records/synced-record";
-import { getUtcOffsetMinutes, getWallClock, getYear } from "@/domain/time/local-date";
+import {
+  countDaysBetween,
+  getUtcOffsetMinutes,
+  getWallClock,
+  getYear,
+} from "@/domain/time/local-date";
 import { DEVICE_LOCALE } from "./device-locale";
 
 const DATE_STYLES = {
@@ -39,3 +46,9 @@ export const formatTime = (
 /** "11 Jun" in the year of `today`, and "11 Jun 2026" in any other. */
 export const formatShortDate = (date: LocalDate, today: LocalDate): string =>
   formatDate(date, getYear(date) === getYear(today) ? "dayMonth" : "dayMonthYear");
+
+/** "Fri" within the seven days that end `today`, else the short date. */
+export const formatRecentDate = (date: LocalDate, today: LocalDate): string =>
+  inRange(countDaysBetween(date, today), daysInWeek)
+    ? formatDate(date, "weekday")
+    : formatShortDate(date, today);

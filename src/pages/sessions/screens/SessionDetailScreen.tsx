@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getSessionDate } from "@/domain/time/local-date";
+import { getSessionDate, getYear } from "@/domain/time/local-date";
 import { formatDate } from "@/lib/i18n/format-date";
-import { isInCurrentYear } from "@/lib/i18n/format-session-date";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { useToday } from "@/shared/hooks/useToday";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
@@ -25,7 +24,7 @@ export const SessionDetailScreen = ({ sessionId }: { sessionId: string }): React
       <ScreenHeader
         title={
           date &&
-          formatDate(date, isInCurrentYear(date, today) ? "weekdayDayMonth" : "dayMonthYear")
+          formatDate(date, getYear(date) === getYear(today) ? "weekdayDayMonth" : "dayMonthYear")
         }
       >
         {previewQuery.data && (

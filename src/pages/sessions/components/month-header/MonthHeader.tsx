@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SessionMonth } from "@/domain/sessions/session-preview";
+import { getYear } from "@/domain/time/local-date";
 import { formatDate } from "@/lib/i18n/format-date";
 import { formatDuration } from "@/lib/i18n/format-number";
-import { isInCurrentYear } from "@/lib/i18n/format-session-date";
 import { useToday } from "@/shared/hooks/useToday";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
@@ -12,7 +12,7 @@ import { SPACING } from "@/theme/layout.constant";
 export const MonthHeader = ({ month }: { month: SessionMonth }): ReactElement => {
   const { t } = useTranslation();
   const today = useToday();
-  const isCurrentYear = isInCurrentYear(month.startDate, today);
+  const isCurrentYear = getYear(month.startDate) === getYear(today);
 
   return (
     <View style={styles.header}>
