@@ -5,7 +5,7 @@ import { getDraftDefaults, isDraftBlank } from "@/domain/sessions/draft";
 import { calculateDurationMin } from "@/domain/sessions/session-times";
 import type { EndedDraft } from "@/domain/sessions/timer";
 import type { Database } from "@/lib/database/local-store";
-import { sessionDrafts } from "@/lib/database/schema/sessions";
+import { sessionDrafts, sessions } from "@/lib/database/schema/sessions";
 import { deletePhoto, listSessionPhotos } from "./photo-repository";
 import { findProfile } from "./profile-repository";
 import { listLatestSessions } from "./session-list-repository";
@@ -19,6 +19,16 @@ export const findDraft = async (
 ): Promise<SessionDraft | null> => {
   const [draft] = await db.select().from(sessionDrafts).where(eq(sessionDrafts.origin, origin));
   return draft ?? null;
+};
+
+/** A deleted session counts, because a later edit restores it. */
+export const hasDraftOrSession = async (db: Database, sessionId: string): Promise<boolean> => {
+  const rows = await db
+    .select({ id: sessionDrafts.id })
+    .from(sessionDrafts)
+    .where(eq(sessionDrafts.id, sessionId))
+    .unionAll(db.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, sessionId)));
+  return rows.length > 0;
 };
 
 export const readDraftDefaults = async (db: Database): Promise<DraftDefaults> => {

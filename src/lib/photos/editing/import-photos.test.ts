@@ -6,7 +6,11 @@ import { InMemoryFiles } from "@test/fakes/InMemoryFiles";
 import { openTestStore } from "@test/test-store";
 import { decode } from "jpeg-js";
 import { listSessionPhotos } from "@/lib/database/repositories/photo-repository";
-import { insertDraft } from "@/lib/database/repositories/session-draft-repository";
+import {
+  discardDraft,
+  insertDraft,
+  updateDraft,
+} from "@/lib/database/repositories/session-draft-repository";
 import { importPhotos } from "./import-photos";
 import type { ImportStatus } from "./import-status";
 
@@ -16,6 +20,7 @@ const NOT_AN_IMAGE = new Uint8Array([1, 2, 3]);
 const createFixture = async () => {
   const files = new InMemoryFiles();
   const store = await openTestStore();
+  await store.write((db) => insertDraft(db, buildDraft({ id: SESSION_ID })));
   const picker = new FakeImagePicker(files);
   const statuses: ImportStatus[] = [];
 
@@ -88,8 +93,8 @@ it.each([
   "marks photos as $expectedTypes when the timer's endedAt is $endedAt",
   async ({ endedAt, expectedTypes }) => {
     const { store, importImages } = await createFixture();
-    const draft = buildDraft({ id: SESSION_ID, startedAt: "2027-06-12T09:00:00.000Z", endedAt });
-    await store.write((db) => insertDraft(db, draft));
+    const times = { startedAt: "2027-06-12T09:00:00.000Z", endedAt };
+    await store.write((db) => updateDraft(db, SESSION_ID, times));
 
     const photos = await importImages([
       { capturedAt: "2027-06-12T09:01:00.000Z" },
@@ -136,6 +141,16 @@ it("leaves no file when the record cannot be written", async () => {
   jest.spyOn(store, "write").mockRejectedValue(new Error("database or disk is full"));
 
   await importImages([{}]);
+
+  expect(files.listPaths()).toEqual([]);
+});
+
+it("leaves no file when its draft is discarded during the import", async () => {
+  const { files, store, importImages } = await createFixture();
+
+  const pendingImport = importImages([{}, {}]);
+  await store.write((db) => discardDraft(db, SESSION_ID));
+  await pendingImport;
 
   expect(files.listPaths()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { selectDefaultPhotoType } from "@/domain/photos/photo-timing";
 import { appendPhoto } from "@/lib/database/repositories/photo-repository";
-import { findDraft } from "@/lib/database/repositories/session-draft-repository";
+import { findDraft, hasDraftOrSession } from "@/lib/database/repositories/session-draft-repository";
 import type { PickedImage } from "@/lib/services/image.types";
 import type { ImportFailure, SetImportStatus } from "./import-status";
 import { type PhotoStorage, storePhoto, UnreadableImageError } from "./photo-storage";
@@ -14,6 +14,9 @@ const importPhoto = (
   isLastOfBatch: boolean,
 ): Promise<void> =>
   storePhoto(storage, { uri }, async (db, image) => {
+    if (!(await hasDraftOrSession(db, sessionId))) {
+      throw new Error(`sessionId ${sessionId} was discarded during the import`);
+    }
     const takenAt = capturedAt ?? new Date().toISOString();
     const timer = await findDraft(db, "timer");
     const timerStartedAt =

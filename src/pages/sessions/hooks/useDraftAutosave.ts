@@ -5,6 +5,7 @@ import {
   deletePastDraftIfBlank,
   updateDraft,
 } from "@/lib/database/repositories/session-draft-repository";
+import { useImportStatus } from "@/lib/photos/editing/import-status";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import type { SessionFormValues } from "../form/session-schema";
 import { toEditableFields } from "../form/session-schema";
@@ -19,6 +20,7 @@ export const useDraftAutosave = (
   { subscribe }: SessionFormApi,
 ): void => {
   const navigation = useNavigation();
+  const isImporting = useImportStatus(id).progress !== null;
   const hasChangedRef = useRef(false);
   const { mutate: storeValues } = useLocalMutation((db, values: SessionFormValues) =>
     updateDraft(db, id, toEditableFields(values)),
@@ -40,10 +42,10 @@ export const useDraftAutosave = (
   useEffect(
     () =>
       navigation.addListener("beforeRemove", () => {
-        if (origin === "past" && !hasChangedRef.current) {
+        if (origin === "past" && !hasChangedRef.current && !isImporting) {
           deleteIfBlank();
         }
       }),
-    [navigation, origin, deleteIfBlank],
+    [navigation, origin, isImporting, deleteIfBlank],
   );
 };

@@ -1,12 +1,13 @@
 import { buildDraft } from "@test/builders/records";
 import { advanceTime, fillField, pressButton, renderApp } from "@test/render-app";
 import { readSessions, saveNewSession } from "@test/session-steps";
-import type { DeviceOptions, TestDevice } from "@test/test-device";
+import type { TestDevice } from "@test/test-device";
 import { screen } from "@testing-library/react-native";
+import noop from "lodash/noop";
 import { findDraft } from "@/lib/database/repositories/session-draft-repository";
 
-const openPastForm = async (options?: DeviceOptions) => {
-  const device = await renderApp("/", options);
+const openPastForm = async () => {
+  const device = await renderApp("/");
   await pressButton("Log a past session");
   return device;
 };
@@ -36,7 +37,9 @@ it("saves a past session on the chosen date", async () => {
 });
 
 it("leaves a running timer alone", async () => {
-  await openPastForm({ drafts: [buildDraft()] });
+  await renderApp("/timer", { drafts: [buildDraft()] });
+  await pressButton("Minimise");
+  await pressButton("Log a past session");
 
   await saveNewSession();
 
@@ -66,6 +69,16 @@ it("leaves no draft when it is closed untouched", async () => {
   await pressButton("Close");
 
   expect(await store.read((db) => findDraft(db, "past"))).toBeNull();
+});
+
+it("keeps its draft when it is closed while a photo is being added", async () => {
+  const device = await openPastForm();
+  jest.spyOn(device.services.images, "encodeJpegFile").mockReturnValue(new Promise(noop));
+  await addPhotoFromMarch(device);
+
+  await pressButton("Close");
+
+  expect(screen.getByRole("button", { name: /Session not saved yet/ })).toBeOnTheScreen();
 });
 
 it("can be continued from the bar when it is closed with changes", async () => {
