@@ -1,13 +1,8 @@
 import { type Bitmap, buildJpeg } from "@test/builders/jpeg";
 import { decode } from "jpeg-js";
 import { fitToMaxEdge } from "@/device/images/image-size";
-import type {
-  ImageService,
-  JpegFile,
-  JpegOptions,
-  PixelRect,
-  RotationDegrees,
-} from "@/lib/services/image.types";
+import type { Rect, RotationDegrees } from "@/domain/photos/image-geometry";
+import type { ImageService, JpegFile, JpegOptions } from "@/lib/services/image.types";
 import type { InMemoryFiles } from "./InMemoryFiles";
 
 const RGB_CHANNEL_COUNT = 3;
@@ -35,7 +30,7 @@ const rotateBitmap = (bitmap: Bitmap, degrees: RotationDegrees): Bitmap => {
   }
 };
 
-const cropBitmap = (bitmap: Bitmap, crop: PixelRect): Bitmap => {
+const cropBitmap = (bitmap: Bitmap, crop: Rect): Bitmap => {
   const isInside =
     Math.min(crop.x, crop.y) >= 0 &&
     crop.x + crop.width <= bitmap.width &&

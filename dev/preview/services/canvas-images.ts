@@ -1,4 +1,5 @@
 import { fitToMaxEdge } from "@/device/images/image-size";
+import { getRotatedSize } from "@/domain/photos/crop";
 import type { ImageService, JpegOptions } from "@/lib/services/image.types";
 import { readBase64 } from "./read-base64";
 
@@ -7,10 +8,10 @@ const drawImage = async (
   { rotationDegrees = 0, crop, maxEdgePx }: JpegOptions,
 ): Promise<OffscreenCanvas> => {
   const bitmap = await createImageBitmap(await (await fetch(sourceUri)).blob());
-  const rotatedSize =
-    rotationDegrees % 180 === 0
-      ? { width: bitmap.width, height: bitmap.height }
-      : { width: bitmap.height, height: bitmap.width };
+  const rotatedSize = getRotatedSize(
+    { width: bitmap.width, height: bitmap.height },
+    rotationDegrees,
+  );
   const region = crop ?? { x: 0, y: 0, ...rotatedSize };
   const { width, height } = fitToMaxEdge(region, maxEdgePx);
 

@@ -4,20 +4,17 @@ import type { ReactElement } from "react";
 import { DateTimeLabel, formatDateTimeLabel } from "@/device/date-time-label/DateTimeLabel";
 import type { DateTimePickerProps } from "@/lib/services/native-view.types";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { clampPickedDate } from "./clamp-picked-date";
 
 export const AndroidDateTimePicker = (props: DateTimePickerProps): ReactElement => {
-  const { mode, value, minimumDate, maximumDate, accessibilityLabel, onChange } = props;
+  const { mode, value, minimumDate, accessibilityLabel, onChange } = props;
 
   const openDialog = (): void =>
     DateTimePickerAndroid.open({
       mode,
       value,
       minimumDate,
-      maximumDate,
       is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
-      // The dialogs limit the date but not the time of day.
-      onValueChange: (_, pickedDate) => onChange(clampPickedDate(pickedDate, props)),
+      onValueChange: (_, pickedDate) => onChange(pickedDate),
     });
 
   return (

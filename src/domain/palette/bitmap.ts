@@ -26,7 +26,7 @@ const convertRgbToHex = ([red = 0, green = 0, blue = 0]: number[]): string =>
     b: blue / MAX_CHANNEL_VALUE,
   });
 
-/** `point` is normalised: both coordinates are 0 to 1. */
+/** `point` is normalized: both coordinates are 0 to 1. */
 export const getPixelColor = (bitmap: Bitmap, point: Point): string => {
   const { x, y } = getSquareAround(point, 1, bitmap);
   return convertRgbToHex(getPixel(bitmap, y * bitmap.width + x));

@@ -1,11 +1,11 @@
 import clamp from "lodash/clamp";
-import type { Point, Rect, Size } from "./image-geometry";
+import type { Point, Rect, RotationDegrees, Size } from "./image-geometry";
 
 /** Each edge is a fraction, 0 to 1, of the rotated image. */
 export type CropBox = { left: number; top: number; right: number; bottom: number };
 
 /** The clockwise rotation is applied first. */
-export type PhotoEdit = { rotationDegrees: 0 | 90 | 180 | 270; box: CropBox };
+export type PhotoEdit = { rotationDegrees: RotationDegrees; box: CropBox };
 
 export const EMPTY_EDIT: PhotoEdit = {
   rotationDegrees: 0,
@@ -53,7 +53,7 @@ export const rotateClockwise = ({ rotationDegrees, box }: PhotoEdit): PhotoEdit 
   box: { left: 1 - box.bottom, top: box.left, right: 1 - box.top, bottom: box.right },
 });
 
-export const getRotatedSize = ({ width, height }: Size, rotationDegrees: number): Size =>
+export const getRotatedSize = ({ width, height }: Size, rotationDegrees: RotationDegrees): Size =>
   rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
 
 /** Returns the box in whole pixels of the rotated image. It is never empty or outside the image. */

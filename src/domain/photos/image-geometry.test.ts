@@ -12,7 +12,7 @@ it.each([
   { point: { x: 400, y: 200 }, expectedPoint: { x: 1, y: 1 } },
   { point: { x: -1, y: 100 }, expectedPoint: null },
   { point: { x: 100, y: 201 }, expectedPoint: null },
-])("normalises ($point.x, $point.y) in a 400 x 200 view", ({ point, expectedPoint }) => {
+])("normalizes ($point.x, $point.y) in a 400 x 200 view", ({ point, expectedPoint }) => {
   expect(normalizePoint(point, { width: 400, height: 200 })).toEqual(expectedPoint);
 });
 

@@ -5,6 +5,7 @@ export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
 
 export type Rect = Point & Size;
+export type RotationDegrees = 0 | 90 | 180 | 270;
 
 /** Returns the largest size with the proportions of `image` that fits inside `bounds`. */
 export const fitInside = (image: Size, bounds: Size): Size => {
@@ -16,7 +17,7 @@ export const fitInside = (image: Size, bounds: Size): Size => {
 export const normalizePoint = ({ x, y }: Point, { width, height }: Size): Point | null =>
   x >= 0 && x <= width && y >= 0 && y <= height ? { x: x / width, y: y / height } : null;
 
-/** Returns the square of whole pixels around a normalised point, shifted to stay inside `image`. */
+/** Returns the square of whole pixels around a normalized point, shifted to stay inside `image`. */
 export const getSquareAround = (point: Point, edgePx: number, image: Size): Rect => {
   const edge = Math.min(edgePx, image.width, image.height);
   return {

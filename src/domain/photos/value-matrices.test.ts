@@ -11,10 +11,10 @@ const applyMatrix = (rgba: number[], matrix: number[]) =>
     clamp(sum(zipWith(row, [...rgba, 1], (factor, channel) => factor * channel)), 0, 1),
   );
 
-/** Takes and returns an sRGB grey, 0 to 255. */
-const filterGrey = (grey: number, mode: ValueMode, colorSpace: FilterColorSpace) => {
+/** Takes and returns an sRGB gray, 0 to 255. */
+const filterGray = (gray: number, mode: ValueMode, colorSpace: FilterColorSpace) => {
   const isLinear = colorSpace === "linearRGB";
-  const input = isLinear ? convertRgbToLrgb({ r: grey / 255, g: 0, b: 0 }).r : grey / 255;
+  const input = isLinear ? convertRgbToLrgb({ r: gray / 255, g: 0, b: 0 }).r : gray / 255;
   const [r = 0] = buildValueMatrices(mode, colorSpace).reduce(applyMatrix, [
     input,
     input,
@@ -25,12 +25,12 @@ const filterGrey = (grey: number, mode: ValueMode, colorSpace: FilterColorSpace)
 };
 
 it.each([
-  { name: "green", rgba: [0, 1, 0, 1], expectedGrey: 0.7152 },
-  { name: "blue", rgba: [0, 0, 1, 1], expectedGrey: 0.0722 },
-])("draws $name as the grey of its luminance", ({ rgba, expectedGrey }) => {
-  const filteredRgba = buildValueMatrices("greyscale", "linearRGB").reduce(applyMatrix, rgba);
+  { name: "green", rgba: [0, 1, 0, 1], expectedGray: 0.7152 },
+  { name: "blue", rgba: [0, 0, 1, 1], expectedGray: 0.0722 },
+])("draws $name as the gray of its luminance", ({ rgba, expectedGray }) => {
+  const filteredRgba = buildValueMatrices("grayscale", "linearRGB").reduce(applyMatrix, rgba);
 
-  expect(filteredRgba).toEqual([expectedGrey, expectedGrey, expectedGrey, 1]);
+  expect(filteredRgba).toEqual([expectedGray, expectedGray, expectedGray, 1]);
 });
 
 describe.each(["sRGB", "linearRGB"] as const)("in %s", (colorSpace) => {
@@ -38,9 +38,9 @@ describe.each(["sRGB", "linearRGB"] as const)("in %s", (colorSpace) => {
     ["twoSteps", [36, 36, 36, 245, 245, 245]],
     ["threeSteps", [36, 36, 140, 140, 245, 245]],
     ["fourSteps", [36, 105, 105, 175, 175, 245]],
-  ] as const)("%s divides the greys evenly", (mode, expectedGreys) => {
-    const greys = [0, 75, 115, 140, 180, 255].map((grey) => filterGrey(grey, mode, colorSpace));
+  ] as const)("%s divides the grays evenly", (mode, expectedGrays) => {
+    const grays = [0, 75, 115, 140, 180, 255].map((gray) => filterGray(gray, mode, colorSpace));
 
-    expect(greys).toEqual(expectedGreys);
+    expect(grays).toEqual(expectedGrays);
   });
 });

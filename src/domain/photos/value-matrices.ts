@@ -3,7 +3,7 @@ import { convertRgbToLrgb } from "culori/fn";
 /** The colour space in which a renderer applies a colour matrix. */
 export type FilterColorSpace = "sRGB" | "linearRGB";
 
-export const VALUE_MODES = ["greyscale", "fourSteps", "threeSteps", "twoSteps"] as const;
+export const VALUE_MODES = ["grayscale", "fourSteps", "threeSteps", "twoSteps"] as const;
 
 export type ValueMode = (typeof VALUE_MODES)[number];
 
@@ -18,17 +18,17 @@ const ALPHA_ROW = [0, 0, 0, 1, 0];
 /** The step whose threshold each of the red, green and blue channels tests. */
 const CHANNEL_STEPS = [1, 2, 3];
 const THRESHOLD_SLOPE = 255;
-const DARKEST_GREY = 0.14;
-const LIGHTEST_GREY = 0.96;
+const DARKEST_GRAY = 0.14;
+const LIGHTEST_GRAY = 0.96;
 
-const convertGrey = (grey: number, colorSpace: FilterColorSpace): number =>
-  colorSpace === "sRGB" ? grey : convertRgbToLrgb({ r: grey, g: grey, b: grey }).r;
+const convertGray = (gray: number, colorSpace: FilterColorSpace): number =>
+  colorSpace === "sRGB" ? gray : convertRgbToLrgb({ r: gray, g: gray, b: gray }).r;
 
-const buildGreyMatrix = (row: number[]): ColorMatrix => [...row, ...row, ...row, ...ALPHA_ROW];
+const buildGrayMatrix = (row: number[]): ColorMatrix => [...row, ...row, ...row, ...ALPHA_ROW];
 
-/** Returns the sRGB grey, 0 to 1, in which a step is drawn. Step 0 is the darkest. */
-export const getStepGrey = (step: number, stepCount: number): number =>
-  DARKEST_GREY + (LIGHTEST_GREY - DARKEST_GREY) * Math.min(1, step / (stepCount - 1));
+/** Returns the sRGB gray, 0 to 1, in which a step is drawn. Step 0 is the darkest. */
+export const getStepGray = (step: number, stepCount: number): number =>
+  DARKEST_GRAY + (LIGHTEST_GRAY - DARKEST_GRAY) * Math.min(1, step / (stepCount - 1));
 
 /**
  * Returns the matrices to apply in order. Steps take two, because react-native-svg has no native
@@ -39,16 +39,16 @@ export const buildValueMatrices = (
   mode: ValueMode,
   colorSpace: FilterColorSpace,
 ): ColorMatrix[] => {
-  if (mode === "greyscale") {
-    return [buildGreyMatrix([...LUMINANCE_WEIGHTS, 0, 0])];
+  if (mode === "grayscale") {
+    return [buildGrayMatrix([...LUMINANCE_WEIGHTS, 0, 0])];
   }
   const stepCount = STEP_COUNTS[mode];
-  const getLevel = (step: number): number => convertGrey(getStepGrey(step, stepCount), colorSpace);
+  const getLevel = (step: number): number => convertGray(getStepGray(step, stepCount), colorSpace);
   const thresholdRows = CHANNEL_STEPS.flatMap((step) => [
     ...LUMINANCE_WEIGHTS.map((weight) => weight * THRESHOLD_SLOPE),
     0,
-    0.5 - convertGrey(step / stepCount, colorSpace) * THRESHOLD_SLOPE,
+    0.5 - convertGray(step / stepCount, colorSpace) * THRESHOLD_SLOPE,
   ]);
   const levelIncrements = CHANNEL_STEPS.map((step) => getLevel(step) - getLevel(step - 1));
-  return [[...thresholdRows, ...ALPHA_ROW], buildGreyMatrix([...levelIncrements, 0, getLevel(0)])];
+  return [[...thresholdRows, ...ALPHA_ROW], buildGrayMatrix([...levelIncrements, 0, getLevel(0)])];
 };

@@ -17,17 +17,17 @@ export const EMPTY_SESSION_FILTER: SessionFilter = {
 };
 
 // iOS keyboards type a curly apostrophe and Android keyboards a straight one.
-const normaliseSearchText = (text: string): string =>
+const normalizeSearchText = (text: string): string =>
   deburr(text.normalize("NFD")).toLowerCase().replaceAll("’", "'");
 
 /** Keeps the sessions whose title and notes hold every word of `searchText`, in any order. */
 export const searchSessions = (sessions: Session[], searchText: string): Session[] => {
-  const words = normaliseSearchText(searchText).match(/\S+/g);
+  const words = normalizeSearchText(searchText).match(/\S+/g);
   if (words === null) {
     return sessions;
   }
   return sessions.filter(({ title, notes }) => {
-    const text = normaliseSearchText(`${title ?? ""} ${notes}`);
+    const text = normalizeSearchText(`${title ?? ""} ${notes}`);
     return words.every((word) => text.includes(word));
   });
 };

@@ -22,7 +22,7 @@ const readBitmap = async (
 export const readOverviewBitmap = (images: ImageService, uri: string): Promise<Bitmap> =>
   readBitmap(images, uri, { maxEdgePx: OVERVIEW_EDGE_PX });
 
-/** Reads the colour at a normalised point, at the file's own resolution. */
+/** Reads the colour at a normalized point, at the file's own resolution. */
 export const readColorAt = async (
   images: ImageService,
   file: Size & { uri: string },

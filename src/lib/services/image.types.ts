@@ -1,3 +1,4 @@
+import type { Rect, RotationDegrees } from "@/domain/photos/image-geometry";
 import type { Timestamp } from "@/domain/records/synced-record";
 
 export type PickedImage = {
@@ -17,10 +18,6 @@ export type ImagePickerService = {
   takePendingResult: () => Promise<PickedImage[]>;
 };
 
-export type PixelRect = { x: number; y: number; width: number; height: number };
-
-export type RotationDegrees = 0 | 90 | 180 | 270;
-
 export type JpegOptions = {
   /** A smaller image is never enlarged. */
   maxEdgePx: number;
@@ -29,7 +26,7 @@ export type JpegOptions = {
   /** Clockwise; applied before `crop`. */
   rotationDegrees?: RotationDegrees;
   /** In pixels of the rotated image; applied before resizing. */
-  crop?: PixelRect;
+  crop?: Rect;
 };
 
 export type JpegFile = { uri: string; width: number; height: number };

@@ -16,11 +16,8 @@ const INVISIBLE_OVERLAY_STYLE: CSSProperties = {
 
 /** Draws the phone's label, under an invisible input that opens the browser's picker. */
 export const PreviewDateTimePicker = (props: DateTimePickerProps): ReactElement => {
-  const { mode, value, minimumDate, maximumDate, accessibilityLabel, onChange } = props;
+  const { mode, value, minimumDate, accessibilityLabel, onChange } = props;
   const { colorScheme } = useAppTheme();
-
-  const formatLimit = (limit: Date | undefined): string | undefined =>
-    limit && mode === "date" ? formatPickerValue(limit, mode) : undefined;
 
   return (
     <View>
@@ -30,8 +27,7 @@ export const PreviewDateTimePicker = (props: DateTimePickerProps): ReactElement 
         aria-label={accessibilityLabel}
         required
         value={formatPickerValue(value, mode)}
-        min={formatLimit(minimumDate)}
-        max={formatLimit(maximumDate)}
+        min={minimumDate && formatPickerValue(minimumDate, mode)}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onChange={({ currentTarget }) => {
           if (currentTarget.value !== "") {

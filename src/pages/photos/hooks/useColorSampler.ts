@@ -8,7 +8,7 @@ import { usePhotoFileLoader } from "@/lib/photos/usePhotoFileLoader";
 import { useServices } from "@/lib/services/ServicesContext";
 import { showToast } from "@/shared/ui/toast-host/toast-store";
 
-/** Both functions take a normalised point. */
+/** Both functions take a normalized point. */
 type ColorSampler = {
   /** An instant, coarse reading for use during a drag; undefined until the photo is decoded. */
   getPreviewColor: (point: Point) => string | undefined;

@@ -55,7 +55,14 @@ export const photos = {
     later: "Move later",
     done: "Moved to position {{number}} of {{total}}",
   },
-  viewer: { crop: "Crop", share: "Share", downloading: "Fetching the full-size photo" },
+  viewer: {
+    title: "Photo viewer",
+    enlarge: "Enlarge photo {{number}} of {{total}}",
+    showControls: "Show controls",
+    crop: "Crop",
+    share: "Share",
+    downloading: "Fetching the full-size photo",
+  },
   delete: {
     label: "Delete photo",
     title: "Delete this photo?",
@@ -85,7 +92,7 @@ export const photos = {
     compare: "Compare with colour",
     colorImage: "The photo in colour",
     modes: {
-      greyscale: {
+      grayscale: {
         label: "Greyscale",
         image: "The photo in greyscale",
         hint: "Does it still read without its colour?",

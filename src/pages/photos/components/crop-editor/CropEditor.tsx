@@ -9,7 +9,6 @@ import { playHaptic } from "@/lib/haptics/play-haptic";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { ToolbarButton } from "@/shared/components/toolbar-button/ToolbarButton";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
-import { navigateBack } from "@/shared/navigation/navigate-back";
 import { Button } from "@/shared/ui/button/Button";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { Text } from "@/shared/ui/text/Text";
@@ -23,7 +22,7 @@ export const CropEditor = ({ source }: { source: CropSource }): ReactElement => 
   const { t } = useTranslation();
   const [edit, setEdit] = useState(EMPTY_EDIT);
   const hasChanges = !isEqual(edit, EMPTY_EDIT);
-  const { releaseGuard } = useDiscardGuard(hasChanges);
+  const { leaveScreen } = useDiscardGuard(hasChanges);
   const saveMutation = useSaveCropMutation(source);
   const { photo } = source;
   const { width, height } = getCropRect(photo, edit);
@@ -32,8 +31,7 @@ export const CropEditor = ({ source }: { source: CropSource }): ReactElement => 
     saveMutation.mutate(edit, {
       onSuccess: () => {
         playHaptic("success");
-        releaseGuard();
-        navigateBack();
+        leaveScreen();
       },
     });
 

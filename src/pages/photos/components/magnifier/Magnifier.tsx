@@ -19,7 +19,7 @@ type MagnifierProps = {
   photo: LocalPhoto;
   /** The size at which the parent shows the photo. */
   photoSize: Size;
-  /** Normalised. */
+  /** Normalized. */
   point: Point;
   color: string | undefined;
 };

@@ -3,7 +3,7 @@ import range from "lodash/range";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { getStepGrey, STEP_COUNTS, type ValueMode } from "@/domain/photos/value-matrices";
+import { getStepGray, STEP_COUNTS, type ValueMode } from "@/domain/photos/value-matrices";
 import { PaletteStrip } from "@/shared/components/palette-strip/PaletteStrip";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
@@ -12,7 +12,7 @@ import { useStyles } from "@/theme/hooks/useStyles";
 import { SPACING } from "@/theme/layout.constant";
 import { getSelectedStyle, getSurfaceStyle } from "@/theme/surface-style";
 
-const GREYSCALE_STEP_COUNT = 12;
+const GRAYSCALE_STEP_COUNT = 12;
 
 type ValueModeOptionProps = { mode: ValueMode; isSelected: boolean; onSelect: () => void };
 
@@ -24,10 +24,10 @@ export const ValueModeOption = ({
 }: ValueModeOptionProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const stepCount = mode === "greyscale" ? GREYSCALE_STEP_COUNT : STEP_COUNTS[mode];
-  const greys = range(stepCount)
-    .map((step) => getStepGrey(step, stepCount))
-    .map((grey) => serializeHex({ mode: "rgb", r: grey, g: grey, b: grey }));
+  const stepCount = mode === "grayscale" ? GRAYSCALE_STEP_COUNT : STEP_COUNTS[mode];
+  const grays = range(stepCount)
+    .map((step) => getStepGray(step, stepCount))
+    .map((gray) => serializeHex({ mode: "rgb", r: gray, g: gray, b: gray }));
 
   return (
     <Touchable
@@ -36,7 +36,7 @@ export const ValueModeOption = ({
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <PaletteStrip palette={greys} style={styles.scale} />
+      <PaletteStrip palette={grays} style={styles.scale} />
       <Text
         variant="footnote"
         color={isSelected ? "accent" : "textPrimary"}

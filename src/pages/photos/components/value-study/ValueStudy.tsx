@@ -14,7 +14,7 @@ import { ValueModeOption } from "../value-mode-option/ValueModeOption";
 
 export const ValueStudy = ({ photo }: { photo: LocalPhoto }): ReactElement => {
   const { t } = useTranslation();
-  const [mode, setMode] = useState<ValueMode>("greyscale");
+  const [mode, setMode] = useState<ValueMode>("grayscale");
   const [isComparing, setIsComparing] = useState(false);
   const isPortrait = photo.height > photo.width;
 
