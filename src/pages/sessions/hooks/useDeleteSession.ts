@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { deleteSession } from "@/lib/database/repositories/session-repository";
 import { useSessionPhotosQuery } from "@/lib/photos/photo-queries";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
-import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
+import { useDestructiveAction } from "@/shared/hooks/useDestructiveAction";
 import { showToast } from "@/shared/ui/toast-host/toast-store";
 
 /** Asks, with a warning about any starred photos, then deletes the session. */
@@ -11,7 +11,7 @@ export const useDeleteSession = (
   onDeleted: () => void,
 ): (() => Promise<void>) => {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmAction = useDestructiveAction();
   const { data: photos = [] } = useSessionPhotosQuery(sessionId);
   const deleteMutation = useLocalMutation(deleteSession);
 
@@ -20,18 +20,15 @@ export const useDeleteSession = (
     onDeleted();
   };
 
-  return async () => {
+  return () => {
     const starredCount = photos.filter((photo) => photo.inPortfolio).length;
     const message = t("sessions.delete.message");
     const starredWarning = t("sessions.delete.starredWarning", { count: starredCount });
-    const isConfirmed = await requestConfirmation({
+    return confirmAction({
       title: t("sessions.delete.title"),
       message: starredCount === 0 ? message : `${message}\n\n${starredWarning}`,
       confirmLabel: t("common.delete"),
-      isDestructive: true,
+      onConfirm: () => deleteMutation.mutate(sessionId, { onSuccess: reportDeletion }),
     });
-    if (isConfirmed) {
-      deleteMutation.mutate(sessionId, { onSuccess: reportDeletion });
-    }
   };
 };
