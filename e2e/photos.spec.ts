@@ -77,7 +77,7 @@ test.beforeAll(async ({ browser }) => {
 
 test.afterEach(async () => {
   const hasUnsavedSwatch = await page.getByTestId("swatch").first().isVisible();
-  if (hasUnsavedSwatch || (await page.getByTestId("viewer-image").isVisible())) {
+  if (hasUnsavedSwatch || (await page.getByTestId("photo-pager").isVisible())) {
     await pressButton("Close");
   }
   if (hasUnsavedSwatch) {
@@ -102,7 +102,7 @@ test("reorders photos by holding and dragging one", async () => {
   await page.mouse.up();
 
   await expect(secondTile.locator("img")).toHaveAttribute("src", draggedUri ?? "");
-  await expect(page.getByTestId("viewer-image")).toBeHidden();
+  await expect(page.getByTestId("photo-pager")).toBeHidden();
 });
 
 test("stores a 4032x3024 JPEG with EXIF orientation 6 as an upright 1536x2048", async () => {

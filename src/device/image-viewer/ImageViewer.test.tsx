@@ -17,8 +17,7 @@ const buildViewer = (props: Partial<ImageViewerProps>) => (
     onIndexChange={jest.fn()}
     onLongPress={jest.fn()}
     onClose={jest.fn()}
-    header={null}
-    footer={null}
+    header={<View />}
     {...props}
   />
 );
@@ -29,10 +28,10 @@ const Caption = ({ label, onMount }: { label: string; onMount?: () => void }) =>
 };
 
 describe("ImageViewer", () => {
-  it("shows the latest footer", () => {
-    render(buildViewer({ footer: <Caption label="Harbour" /> }));
+  it("shows the latest header", () => {
+    render(buildViewer({ header: <Caption label="Harbour" /> }));
 
-    screen.rerender(buildViewer({ footer: <Caption label="Lemons" /> }));
+    screen.rerender(buildViewer({ header: <Caption label="Lemons" /> }));
 
     expect(screen.getByLabelText("Lemons")).toBeOnTheScreen();
   });

@@ -2,14 +2,13 @@ import type { ReactElement } from "react";
 
 export type ImageViewerProps = {
   imageUris: string[];
-  /** Read once. Change the viewer's `key` to show another index. */
+  /** Read once. */
   initialIndex: number;
   onIndexChange: (index: number) => void;
   onLongPress: () => void;
   onClose: () => void;
   /** Drawn over the image. The viewer is a modal, so it covers toasts and sheets. */
-  header: ReactElement | null;
-  footer: ReactElement | null;
+  header: ReactElement;
 };
 
 /** A compact control that shows `value` and opens the system's picker when pressed. */
@@ -18,6 +17,6 @@ export type DateTimePickerProps = {
   value: Date;
   onChange: (value: Date) => void;
   accessibilityLabel: string;
+  /** Applies to the "date" mode only. */
   minimumDate?: Date;
-  maximumDate?: Date;
 };

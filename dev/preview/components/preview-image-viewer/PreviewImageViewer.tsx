@@ -17,7 +17,6 @@ export const PreviewImageViewer = ({
   onLongPress,
   onClose,
   header,
-  footer,
 }: ImageViewerProps): ReactElement => {
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -31,8 +30,8 @@ export const PreviewImageViewer = ({
   };
 
   return (
-    <Modal animationType="fade" onRequestClose={onClose}>
-      <Pressable testID="viewer-image" tabIndex={-1} onLongPress={onLongPress} style={styles.pager}>
+    <Modal aria-label="Zoom viewer" animationType="fade" onRequestClose={onClose}>
+      <Pressable tabIndex={-1} onLongPress={onLongPress} style={styles.pager}>
         <Lightbox
           plugins={[Inline, Zoom]}
           slides={slides}
@@ -50,7 +49,6 @@ export const PreviewImageViewer = ({
         />
       </Pressable>
       <View style={[styles.header, isZoomed && styles.hidden]}>{header}</View>
-      <View style={[styles.footer, isZoomed && styles.hidden]}>{footer}</View>
     </Modal>
   );
 };
@@ -58,6 +56,5 @@ export const PreviewImageViewer = ({
 const styles = StyleSheet.create({
   pager: { flex: 1 },
   header: { position: "absolute", top: 0, width: "100%" },
-  footer: { position: "absolute", bottom: 0, width: "100%" },
   hidden: { display: "none" },
 });

@@ -1,7 +1,7 @@
 import { buildPortfolioRecords } from "@test/portfolio-records";
 import { listPieceTitles } from "@test/portfolio-screen";
 import { fillField, flushUpdates, pressButton, pressControl, renderApp } from "@test/render-app";
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import range from "lodash/range";
 
 const renderPortfolio = () =>
@@ -75,7 +75,7 @@ describe("the viewer", () => {
     await pressButton(/^Low tide/);
     await pressButton("Unstar");
 
-    fireEvent.press(within(screen.getByTestId("viewer-footer")).getByText("Undo"));
+    await pressButton("Undo");
     await pressButton("Close");
 
     expect(listPieceTitles()).toEqual(["Red hull", "Low tide", "Blue jug"]);
@@ -94,7 +94,7 @@ describe("the viewer", () => {
     await renderPortfolio();
     await pressButton(/^Red hull/);
 
-    fireEvent(screen.getByLabelText("Viewer image"), "longPress");
+    fireEvent(screen.getByRole("button", { name: /^Enlarge photo 1/ }), "longPress");
 
     expect(screen.queryByText("Oil on canvas")).toBeNull();
   });

@@ -1,14 +1,17 @@
 import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { LocalPhoto } from "@/domain/records/photo";
-import { useServices } from "@/lib/services/ServicesContext";
-import { ViewerFooter } from "@/shared/components/viewer-footer/ViewerFooter";
-import { ViewerHeader } from "@/shared/components/viewer-header/ViewerHeader";
+import { DownloadNotice } from "@/shared/components/download-notice/DownloadNotice";
+import { PhotoPager } from "@/shared/components/photo-pager/PhotoPager";
+import { ZoomViewer } from "@/shared/components/zoom-viewer/ZoomViewer";
+import { Overlay } from "@/shared/ui/overlay/Overlay";
+import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
 import { ColorSchemeContext } from "@/theme/ColorSchemeContext";
-
-/** The page of a photo that has no file on this device. The footer gives the reason. */
-const TRANSPARENT_PIXEL_URI =
-  "data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAQAAAC1HAwCAAAAC0lEQVR42mNkYAAAAAYAAjCB0C8AAAAASUVORK5CYII=";
+import { COLORS } from "@/theme/colors.constant";
 
 type PhotoViewerProps<T> = {
   photos: T[];
@@ -21,8 +24,8 @@ type PhotoViewerProps<T> = {
 };
 
 /**
- * The full-screen viewer, open while it is mounted; a long press hides its controls. It is a native
- * modal, so it steps aside while another route is on top and returns at the same index.
+ * Shows each photo whole, between a header and a footer; pressing it opens the ZoomViewer. It is
+ * open while mounted, except that it renders nothing while another route is focused.
  */
 export const PhotoViewer = <T extends LocalPhoto>({
   photos,
@@ -31,19 +34,14 @@ export const PhotoViewer = <T extends LocalPhoto>({
   renderHeaderAction,
   renderFooter,
 }: PhotoViewerProps<T>): ReactElement | null => {
-  const { ImageViewer, files } = useServices();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [index, setIndex] = useState(initialIndex);
-  const [pagerKey, setPagerKey] = useState(0);
-  const [hasControls, setHasControls] = useState(true);
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  const [isZoomOpen, setIsZoomOpen] = useState(false);
+  const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
   const isEmpty = photos.length === 0;
-
-  // The last page was removed, and the pager changes its index only by remounting.
-  if (photo === undefined && !isEmpty) {
-    setIndex(photos.length - 1);
-    setPagerKey(pagerKey + 1);
-  }
 
   const closeViewer = useEffectEvent(onClose);
   useEffect(() => {
@@ -52,32 +50,54 @@ export const PhotoViewer = <T extends LocalPhoto>({
     }
   }, [isEmpty]);
 
+  useEffect(() => Keyboard.dismiss(), []);
+
   if (photo === undefined || !isFocused) {
     return null;
   }
 
-  const imageUris = photos
-    .map(({ filePath, thumbnailPath }) => filePath ?? thumbnailPath)
-    .map((path) => (path === null ? TRANSPARENT_PIXEL_URI : files.getFileUri(path)));
-
   return (
     <ColorSchemeContext value="dark">
-      <ImageViewer
-        key={pagerKey}
-        imageUris={imageUris}
-        initialIndex={index}
-        onIndexChange={setIndex}
-        onLongPress={() => setHasControls((hadControls) => !hadControls)}
-        onClose={onClose}
-        header={
-          hasControls ? (
-            <ViewerHeader index={index} photoCount={photos.length} onClose={onClose}>
-              {renderHeaderAction?.(photo)}
-            </ViewerHeader>
-          ) : null
-        }
-        footer={<ViewerFooter photo={photo}>{hasControls && renderFooter(photo)}</ViewerFooter>}
-      />
+      <Overlay accessibilityLabel={t("photos.viewer.title")} onDismiss={onClose}>
+        <StatusBar style="light" />
+        <View style={[styles.viewer, { paddingTop: insets.top }]}>
+          {isZoomOpen ? (
+            <ZoomViewer
+              photos={photos}
+              currentPhoto={photo}
+              onIndexChange={setSelectedIndex}
+              onClose={() => setIsZoomOpen(false)}
+            />
+          ) : (
+            <>
+              <ScreenHeader
+                title={t("photos.position", { number: index + 1, total: photos.length })}
+                exitType="close"
+                onExit={onClose}
+              >
+                {renderHeaderAction?.(photo)}
+              </ScreenHeader>
+              <View style={styles.content}>
+                {/* The key realigns the scroll offset with `index` when a photo is removed. */}
+                <PhotoPager
+                  key={photos.length}
+                  photos={photos}
+                  initialIndex={index}
+                  onIndexChange={setSelectedIndex}
+                  onPress={() => setIsZoomOpen(true)}
+                />
+                <DownloadNotice photo={photo} />
+              </View>
+              {renderFooter(photo)}
+            </>
+          )}
+        </View>
+      </Overlay>
     </ColorSchemeContext>
   );
 };
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: COLORS.dark.background },
+  content: { flex: 1 },
+});

@@ -11,7 +11,6 @@ import { ToolbarButton } from "@/shared/components/toolbar-button/ToolbarButton"
 import { useSharePhoto } from "@/shared/hooks/useSharePhoto";
 import { useToggleStar } from "@/shared/hooks/useToggleStar";
 import { Divider } from "@/shared/ui/divider/Divider";
-import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { CONTENT_COLUMN, SPACING } from "@/theme/layout.constant";
 
 type ViewerToolbarProps = {
@@ -28,13 +27,12 @@ export const ViewerToolbar = ({
   children,
 }: ViewerToolbarProps): ReactElement => {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const toggleStar = useToggleStar(photo);
   const { sharePhoto, isSharing } = useSharePhoto();
 
   return (
-    <View style={{ paddingBottom: insets.bottom, backgroundColor: colors.photoOverlay }}>
+    <View style={{ paddingBottom: insets.bottom }}>
       <View style={styles.caption}>{children}</View>
       <Divider />
       <View style={styles.buttons}>

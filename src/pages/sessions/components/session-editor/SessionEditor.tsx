@@ -9,7 +9,6 @@ import { updateSession } from "@/lib/database/repositories/session-repository";
 import { playHaptic } from "@/lib/haptics/play-haptic";
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import { useDiscardGuard } from "@/shared/hooks/useDiscardGuard";
-import { navigateBack } from "@/shared/navigation/navigate-back";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
 import type { EditableFields } from "../../form/session-schema";
@@ -24,15 +23,14 @@ export const SessionEditor = ({ session }: { session: Session }): ReactElement =
   const { t } = useTranslation();
   const form = useSessionForm(session);
   const { isDirty } = useFormState({ control: form.control });
-  const { releaseGuard } = useDiscardGuard(isDirty);
+  const { releaseGuard, leaveScreen } = useDiscardGuard(isDirty);
   const saveMutation = useLocalMutation((db, fields: EditableFields) =>
     updateSession(db, session.id, { ...fields, durationMin: calculateDurationMin(fields) }),
   );
 
   const closeAfterSave = (): void => {
     playHaptic("success");
-    releaseGuard();
-    navigateBack();
+    leaveScreen();
   };
 
   const requestDelete = useDeleteSession(session.id, () => {
