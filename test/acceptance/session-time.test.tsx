@@ -10,7 +10,6 @@ const relaunchPausedSession = async () => {
   await setDeviceTime("10:10");
   await pressButton("Pause");
   await relaunchApp(device);
-  await pressButton(/Session paused/);
   await setDeviceTime("10:40");
 };
 

@@ -101,7 +101,9 @@ it("says nothing about a backup that only waits for a connection", async () => {
 });
 
 it("replaces the start button with the bar while a session runs", async () => {
-  await renderApp("/", { drafts: [buildDraft()] });
+  await renderApp("/timer", { drafts: [buildDraft()] });
+
+  await pressButton("Minimise");
 
   expect(await screen.findByRole("button", { name: /Session running/ })).toHaveTextContent(/30:00/);
   expect(screen.queryByRole("button", { name: "Start session" })).not.toBeOnTheScreen();

@@ -51,7 +51,6 @@ it("keeps the form through a kill", async () => {
   await pressControl("radio", "Ink");
 
   await relaunchApp(device);
-  await pressButton(/Session not saved yet/);
 
   expect(await screen.findByLabelText("Notes")).toHaveDisplayValue("Left the hull for last");
   expect(screen.getByRole("radio", { name: "Ink" })).toBeChecked();

@@ -34,6 +34,24 @@ it("keeps counting through a kill", async () => {
   expect(screen.getByRole("timer")).toHaveTextContent("1:07:05");
 });
 
+it("reopens after a kill", async () => {
+  const device = await renderApp("/");
+  await pressButton("Start session");
+
+  await relaunchApp(device);
+
+  expect(await screen.findByRole("button", { name: "End session" })).toBeOnTheScreen();
+});
+
+it("stays in the bar when a deep link launches the app", async () => {
+  const device = await renderApp("/");
+  await pressButton("Start session");
+
+  await relaunchApp(device, "/challenges");
+
+  expect(await screen.findByRole("button", { name: /Session running/ })).toBeOnTheScreen();
+});
+
 it("discards a session under a minute after a prompt", async () => {
   const device = await renderApp("/");
   await pressButton("Start session");

@@ -142,6 +142,18 @@ describe("after Android kills the app", () => {
     expect(await listPhotos(device)).toHaveLength(1);
   });
 
+  it("resumes the session with the camera's photo in it", async () => {
+    const device = await renderTimer();
+    const { imagePicker } = device.services;
+    jest.spyOn(imagePicker, "takePhoto").mockImplementation(createPendingPromise);
+    await openCamera();
+    imagePicker.setPendingResult([{}]);
+
+    await relaunchApp(device);
+
+    expect(await screen.findByRole("button", { name: /^Photo 1 of 1/ })).toBeOnTheScreen();
+  });
+
   it("ignores a pending result that this account did not request", async () => {
     const device = await renderTimer();
     device.services.imagePicker.setPendingResult([{}]);

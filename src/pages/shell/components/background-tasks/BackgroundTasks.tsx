@@ -2,6 +2,7 @@ import { useEntitlementRefresh } from "@/lib/billing/useEntitlementRefresh";
 import { usePickerRecovery } from "@/lib/photos/editing/usePickerRecovery";
 import { useAchievementAwards } from "@/shared/hooks/useAchievementAwards";
 import { useNotificationSchedule } from "../../hooks/useNotificationSchedule";
+import { useResumeSession } from "../../hooks/useResumeSession";
 import { useTimerNotificationPrompt } from "../../hooks/useTimerNotificationPrompt";
 import { useTimeZoneUpdate } from "../../hooks/useTimeZoneUpdate";
 
@@ -11,6 +12,7 @@ export const BackgroundTasks = (): null => {
   useEntitlementRefresh();
   useNotificationSchedule();
   usePickerRecovery();
+  useResumeSession();
   useTimerNotificationPrompt();
   useTimeZoneUpdate();
   return null;
