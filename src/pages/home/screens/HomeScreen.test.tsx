@@ -61,6 +61,20 @@ it("shows a restoring state until the first pull ends", async () => {
   expect(screen.queryByText(EMPTY_TITLE)).not.toBeOnTheScreen();
 });
 
+it("shows no streak of 0 before any session is restored", async () => {
+  await renderApp("/", { isOnline: false });
+
+  await screen.findByText("Bringing back your sessions");
+
+  expect(screen.queryByLabelText("0 day streak")).not.toBeOnTheScreen();
+});
+
+it("says that the restore continues when only some sessions have arrived", async () => {
+  await renderApp("/", { sessions: [buildSession()], isOnline: false });
+
+  expect(await screen.findByText("Bringing back your sessions")).toBeOnTheScreen();
+});
+
 it("says that an offline restore waits for a connection", async () => {
   await renderApp("/", { isOnline: false });
 

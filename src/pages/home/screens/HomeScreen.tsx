@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet } from "react-native";
@@ -14,7 +15,9 @@ import {
   START_BUTTON_CLEARANCE,
   StartSessionButton,
 } from "@/shared/components/start-session-button/StartSessionButton";
+import { useIsRestoredQuery } from "@/shared/hooks/useIsRestoredQuery";
 import { useToday } from "@/shared/hooks/useToday";
+import { Banner } from "@/shared/ui/banner/Banner";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
@@ -41,6 +44,7 @@ export const HomeScreen = ({ savedSessionId }: HomeScreenProps): ReactElement =>
   const { displayName } = useProfile();
   const today = useToday();
   const refreshProps = usePullToRefresh();
+  const isRestoring = useIsRestoredQuery().data === false;
   const homeQuery = combineQueries(
     usePracticeHistoryQuery(),
     useRecentSessionsQuery(getWeekStart(today)),
@@ -75,7 +79,12 @@ export const HomeScreen = ({ savedSessionId }: HomeScreenProps): ReactElement =>
         <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
           {({ history, weekDays, latestPreviews }) => (
             <>
-              <StreakCard history={history} weekDays={weekDays} today={today} />
+              {isRestoring && history.length > 0 && (
+                <Banner icon={CloudDownload} tone="accent" title={t("sessions.restoring.title")} />
+              )}
+              {(!isRestoring || history.length > 0) && (
+                <StreakCard history={history} weekDays={weekDays} today={today} />
+              )}
               {latestPreviews.length === 0 && <NoSessionsState />}
               <GoalSummary />
               {latestPreviews.length > 0 && (

@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
+import { useIsRestoredQuery } from "@/shared/hooks/useIsRestoredQuery";
 import { useLogPastSession } from "@/shared/hooks/useLogPastSession";
 import { EaselIllustration } from "@/shared/ui/easel-illustration/EaselIllustration";
 import { EmptyState } from "@/shared/ui/empty-state/EmptyState";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { SketchesIllustration } from "@/shared/ui/sketches-illustration/SketchesIllustration";
 import { SPACING } from "@/theme/layout.constant";
-import { useIsRestoredQuery } from "./hooks/useIsRestoredQuery";
 
 /** Until this device's first pull ends, an empty table does not mean an empty account. */
 export const NoSessionsState = (): ReactElement | null => {

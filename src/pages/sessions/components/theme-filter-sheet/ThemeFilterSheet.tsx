@@ -14,10 +14,13 @@ export const ThemeFilterSheet = ({
   selectedTheme,
   onSelect,
   onClose,
-}: ThemeFilterSheetProps): ReactElement => {
+}: ThemeFilterSheetProps): ReactElement | null => {
   const { t } = useTranslation();
-  const { data: themes = [] } = useUsedThemesQuery();
+  const { data: themes } = useUsedThemesQuery();
 
+  if (themes === undefined) {
+    return null;
+  }
   return (
     <OptionSheet
       title={t("sessions.list.filters.theme.label")}
