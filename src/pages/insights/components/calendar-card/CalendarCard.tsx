@@ -28,15 +28,13 @@ export const CalendarCard = ({ sessions, unlockedFrom }: CalendarCardProps): Rea
   const weeks = buildCalendarWeeks(sessions, month, unlockedFrom);
   const practicedDayCount = weeks.flat().filter((day) => day.session).length;
   const hasLockedDays = month.startDate < unlockedFrom;
-  const finding = hasLockedDays
-    ? t("insights.calendar.partialFinding", {
-        count: practicedDayCount,
-        date: formatDate(unlockedFrom, "dayMonth"),
-      })
-    : t("insights.calendar.finding", {
-        count: practicedDayCount,
-        month: formatDate(month.startDate, "month"),
-      });
+  const finding = t(
+    hasLockedDays ? "insights.calendar.partialFinding" : "insights.calendar.finding",
+    {
+      count: practicedDayCount,
+      month: formatDate(month.startDate, "month"),
+    },
+  );
 
   const showPreviousMonth = async (): Promise<void> => {
     const previousMonth = getPeriod("month", shiftDate(month.startDate, -1));

@@ -43,31 +43,44 @@ export const MapToolbar = ({
     }
   };
 
+  const nearbyToggle = (
+    <Chip
+      role="checkbox"
+      label={t(hasNearbyFailed ? "map.nearby.offline" : "map.nearby.toggle")}
+      icon={isNarrow ? undefined : Compass}
+      isSelected={isNearbyOpen}
+      isDisabled={status === "denied"}
+      onPress={onToggleNearby}
+    />
+  );
+
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.chips}>
-        <Chip
-          label={t("spots.list.title")}
-          icon={isNarrow ? undefined : List}
-          onPress={onShowList}
+    <>
+      <View style={styles.toolbar}>
+        <View style={styles.chips}>
+          <Chip
+            label={t("spots.list.title")}
+            icon={isNarrow ? undefined : List}
+            onPress={onShowList}
+          />
+          {!hasNearbyFailed && nearbyToggle}
+        </View>
+        <IconButton
+          icon={Plus}
+          accessibilityLabel={t("spots.add")}
+          isOutlined
+          onPress={onAddSpot}
         />
-        <Chip
-          role="checkbox"
-          label={t(hasNearbyFailed ? "map.nearby.offline" : "map.nearby.toggle")}
-          icon={isNarrow ? undefined : Compass}
-          isSelected={isNearbyOpen}
-          isDisabled={status === "denied"}
-          onPress={onToggleNearby}
+        <IconButton
+          icon={status === "denied" || status === "unavailable" ? LocateOff : LocateFixed}
+          accessibilityLabel={t("map.location.center")}
+          isOutlined
+          onPress={handleLocate}
         />
       </View>
-      <IconButton icon={Plus} accessibilityLabel={t("spots.add")} isOutlined onPress={onAddSpot} />
-      <IconButton
-        icon={status === "denied" || status === "unavailable" ? LocateOff : LocateFixed}
-        accessibilityLabel={t("map.location.center")}
-        isOutlined
-        onPress={handleLocate}
-      />
-    </View>
+      {/* The failure label does not fit beside the other controls. */}
+      {hasNearbyFailed && <View style={styles.toolbar}>{nearbyToggle}</View>}
+    </>
   );
 };
 

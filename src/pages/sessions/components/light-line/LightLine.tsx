@@ -24,14 +24,23 @@ export const LightLine = ({ coordinates }: { coordinates: Coordinates }): ReactE
   return (
     <View style={styles.line}>
       <Icon icon={sun ? Sun : Moon} size={14} color="textSecondary" />
-      <Text variant="metadata" color="textSecondary" style={styles.text}>
-        {sunSummary} · {formatNextLight(coordinates, now)}
+      <Text variant="metadata" color="textSecondary">
+        {sunSummary}.
+      </Text>
+      <Text variant="metadata" color="textSecondary">
+        {formatNextLight(coordinates, now)}
       </Text>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  line: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  text: { flexShrink: 1 },
+  line: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: SPACING.sm,
+  },
 });
