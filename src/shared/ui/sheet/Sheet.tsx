@@ -29,7 +29,11 @@ export const Sheet = ({
 
   return (
     <Overlay accessibilityLabel={title} onDismiss={onClose}>
-      <Animated.View exiting={SlideOutDown.duration(OVERLAY_ANIMATION_MS)} style={styles.layer}>
+      <Animated.View
+        pointerEvents="box-none"
+        exiting={SlideOutDown.duration(OVERLAY_ANIMATION_MS)}
+        style={styles.layer}
+      >
         <BottomSheet
           // The default makes the whole sheet one element, which hides its controls from VoiceOver.
           accessible={false}
@@ -58,6 +62,6 @@ export const Sheet = ({
 };
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: "box-none" },
+  layer: { flex: 1 },
   content: { ...CONTENT_COLUMN, gap: SPACING.md, paddingTop: SPACING.xs },
 });
