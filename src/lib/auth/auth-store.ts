@@ -21,8 +21,6 @@ export type AuthState = {
   /** Opens the account of the stored credentials, without the network. */
   restoreAccount: () => Promise<void>;
   signIn: (result: SignInResult) => Promise<void>;
-  /** Adopts the token that a password change issued for the open account. */
-  replaceCredentials: (result: SignInResult) => Promise<void>;
   /** Sets the password with an e-mailed code, and adopts the token that replaces this device's. */
   changePassword: (password: string, code: string) => Promise<void>;
   /** Keeps the account's data on the device. */
@@ -123,14 +121,6 @@ export const createAuthStore = (services: Services): StoreApi<AuthState> =>
           throw error;
         }
         setState({ account, signOutNotice: null });
-      },
-
-      replaceCredentials: async (result) => {
-        const account = getOpenAccount();
-        const credentials = getCredentials(result);
-        account.api.setConfig({ auth: credentials.token });
-        setState({ account: { ...account, ...credentials } });
-        await saveCredentials(services.credentialStore, credentials);
       },
 
       changePassword: (password, code) =>

@@ -4,7 +4,6 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useAccount } from "@/lib/account/AccountContext";
-import type { SignInResult } from "@/lib/api/generated/types.gen";
 import { useAuthState } from "@/lib/auth/AuthStateProvider";
 import { getAuthErrorMessage } from "@/lib/auth/auth-error-message";
 import { useAuthApi } from "@/lib/auth/useAuthApi";
@@ -26,7 +25,7 @@ export const ChangePasswordScreen = (): ReactElement => {
   const { t } = useTranslation();
   const authApi = useAuthApi();
   const { email } = useAccount().user;
-  const { replaceCredentials } = useAuthState();
+  const { changePassword } = useAuthState();
   const [submittedPassword, setSubmittedPassword] = useState<string | null>(null);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -42,8 +41,8 @@ export const ChangePasswordScreen = (): ReactElement => {
     }
   });
 
-  const completeChange = async (result: SignInResult): Promise<void> => {
-    await replaceCredentials(result);
+  const completeChange = async (password: string, code: string): Promise<void> => {
+    await changePassword(password, code);
     showToast({ message: t("profile.password.saved") });
     navigateBack();
   };
@@ -70,7 +69,10 @@ export const ChangePasswordScreen = (): ReactElement => {
             />
           </>
         ) : (
-          <CodeForm email={email} newPassword={submittedPassword} onVerified={completeChange} />
+          <CodeForm
+            email={email}
+            onSubmitCode={(code) => completeChange(submittedPassword, code)}
+          />
         )}
       </ScreenScroll>
     </Screen>

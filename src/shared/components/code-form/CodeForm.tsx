@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Trans, useTranslation } from "react-i18next";
-import type { SignInResult } from "@/lib/api/generated/types.gen";
 import { getAuthErrorMessage } from "@/lib/auth/auth-error-message";
 import { useAuthApi } from "@/lib/auth/useAuthApi";
 import { CODE_LENGTH, CodeInput } from "@/shared/components/code-input/CodeInput";
@@ -16,12 +15,10 @@ const RESEND_DELAY_SECONDS = 30;
 type CodeFormProps = {
   /** The address to which a code has just been sent. */
   email: string;
-  /** Becomes the account's password when the code is verified. */
-  newPassword?: string;
-  onVerified: (result: SignInResult) => Promise<void>;
+  onSubmitCode: (code: string) => Promise<void>;
 };
 
-export const CodeForm = ({ email, newPassword, onVerified }: CodeFormProps): ReactElement => {
+export const CodeForm = ({ email, onSubmitCode }: CodeFormProps): ReactElement => {
   const { t } = useTranslation();
   const authApi = useAuthApi();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
@@ -37,7 +34,7 @@ export const CodeForm = ({ email, newPassword, onVerified }: CodeFormProps): Rea
 
   const submitCode = handleSubmit(async ({ code }) => {
     try {
-      await onVerified(await authApi.verifyCode({ email, code, password: newPassword }));
+      await onSubmitCode(code);
     } catch (error) {
       setError("code", { message: getAuthErrorMessage(error) });
     }
