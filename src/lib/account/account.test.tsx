@@ -1,8 +1,9 @@
 import { buildSession } from "@test/builders/records";
 import { createSignedOutDevice, TEST_EMAIL } from "@test/test-device";
+import { listSessions } from "@test/test-store";
 import { AppState } from "react-native";
 import { getCredentials } from "@/lib/auth/credentials";
-import { insertSession, listSessions } from "@/lib/database/repositories/session-repository";
+import { insertSession } from "@/lib/database/repositories/session-repository";
 import { openAccount } from "./account";
 
 const openSyncedAccount = async () => {

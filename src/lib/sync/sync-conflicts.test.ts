@@ -1,13 +1,10 @@
 import type { HeadlessDevice } from "@test/sync/HeadlessDevice";
 import { createSyncFixture, flushWorkers, writeAtTime } from "@test/sync/sync-fixture";
+import { listSessions } from "@test/test-store";
 import { addDays } from "date-fns/addDays";
 import { asc } from "drizzle-orm";
 import { updatePhoto } from "@/lib/database/repositories/photo-repository";
-import {
-  deleteSession,
-  listSessions,
-  updateSession,
-} from "@/lib/database/repositories/session-repository";
+import { deleteSession, updateSession } from "@/lib/database/repositories/session-repository";
 import { photos } from "@/lib/database/schema/photos";
 
 const TEN_MINUTES_MS = 600_000;

@@ -9,6 +9,7 @@ import {
 import { dropRequest } from "@test/sync/faults";
 import type { HeadlessDevice } from "@test/sync/HeadlessDevice";
 import { createSyncFixture, flushWorkers } from "@test/sync/sync-fixture";
+import { listSessions } from "@test/test-store";
 import times from "lodash/times";
 import {
   type DeviceValue,
@@ -16,7 +17,7 @@ import {
 } from "@/lib/database/repositories/device-value-repository";
 import { insertProfile } from "@/lib/database/repositories/profile-repository";
 import { insertDraft } from "@/lib/database/repositories/session-draft-repository";
-import { insertSession, listSessions } from "@/lib/database/repositories/session-repository";
+import { insertSession } from "@/lib/database/repositories/session-repository";
 import { insertSpot } from "@/lib/database/repositories/spot-repository";
 import { achievements } from "@/lib/database/schema/achievements";
 import { collections } from "@/lib/database/schema/collections";

@@ -1,8 +1,9 @@
 import { buildDraft } from "@test/builders/records";
 import { neverRespond, respondWithStatus } from "@test/sync/faults";
 import { createSyncFixture, EMAIL, flushWorkers } from "@test/sync/sync-fixture";
+import { listSessions } from "@test/test-store";
 import { findDraft, insertDraft } from "@/lib/database/repositories/session-draft-repository";
-import { listSessions, updateSession } from "@/lib/database/repositories/session-repository";
+import { updateSession } from "@/lib/database/repositories/session-repository";
 import { readUnsyncedRecords } from "./unsynced-records";
 
 describe("a record that the server rejects", () => {

@@ -1,4 +1,4 @@
-import { and, asc, eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Session } from "@/domain/records/session";
 import type { NewRecord, RecordPatch } from "@/domain/records/synced-record";
 import type { Database } from "@/lib/database/local-store";
@@ -15,10 +15,6 @@ export const findSession = async (db: Database, sessionId: string): Promise<Sess
     .where(and(eq(sessions.id, sessionId), isLive));
   return session ?? null;
 };
-
-/** Returns every saved session, oldest first. */
-export const listSessions = (db: Database): Promise<Session[]> =>
-  db.select().from(sessions).where(isLive).orderBy(asc(sessions.startedAt), asc(sessions.id));
 
 export const insertSession = async (db: Database, session: NewRecord<Session>): Promise<void> => {
   await db.insert(sessions).values({ ...session, ...buildInsertSyncFields() });
