@@ -19,6 +19,7 @@ export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement 
     <Overlay accessibilityLabel={title} onDismiss={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         style={[styles.container, { paddingTop: insets.top }]}
       >
         <ScrollView
@@ -44,7 +45,6 @@ const createStyles = (colors: Colors) =>
       alignItems: "center",
       justifyContent: "center",
       paddingHorizontal: SPACING.xl,
-      pointerEvents: "box-none",
     },
     panel: {
       flexGrow: 0,
