@@ -25,14 +25,13 @@ export default defineConfig({
       command: "npm run --silent start:e2e --prefix server",
       env: { PORT: API_PORT },
       url: `${API_BASE_URL}/health`,
+      timeout: 300_000,
       gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
-      reuseExistingServer: !process.env.CI,
     },
     {
       command: "tsx e2e/support/serve-preview.ts",
       url: PREVIEW_URL,
-      timeout: 900_000,
-      reuseExistingServer: !process.env.CI,
+      timeout: 1_800_000,
     },
   ],
 });

@@ -1,8 +1,17 @@
 import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
 import which from "which";
 
+const findChromium = (): string => {
+  const command = process.env.CHROMIUM_PATH || "chromium";
+  const executablePath = which.sync(command, { nothrow: true });
+  if (executablePath === null) {
+    throw new Error(`Cannot find "${command}". Install Chromium, or set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+};
+
 export const getLaunchOptions = (): LaunchOptions => ({
-  executablePath: which.sync(process.env.CHROMIUM_PATH || "chromium"),
+  executablePath: findChromium(),
   // The map needs WebGL, which a machine without a GPU renders in software.
   args: ["--enable-unsafe-swiftshader"],
 });
