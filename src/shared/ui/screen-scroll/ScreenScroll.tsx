@@ -22,6 +22,8 @@ export const ScreenScroll = ({
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll content that has no control to focus.
+      tabIndex={0}
       {...scrollProps}
       contentContainerStyle={[
         styles.content,
