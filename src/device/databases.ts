@@ -1,10 +1,13 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import type { DatabaseService } from "@/lib/services/storage.types";
 
+// Holds an account of 5,000 sessions. With the default 2 MB, its joins read each page many times.
+const MAX_CACHE_KIB = 32_768;
+
 export const databases: DatabaseService = {
   openDatabase: async (name) => {
     const database = await openDatabaseAsync(name);
-    await database.execAsync("PRAGMA journal_mode = WAL");
+    await database.execAsync(`PRAGMA journal_mode = WAL; PRAGMA cache_size = -${MAX_CACHE_KIB}`);
 
     return {
       runStatement: async (sql, params) => {

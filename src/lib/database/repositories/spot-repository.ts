@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, max, sql } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, max, ne, type SQL, sql } from "drizzle-orm";
 import type { Session } from "@/domain/records/session";
 import type { Spot } from "@/domain/records/spot";
 import type { NewRecord, RecordPatch } from "@/domain/records/synced-record";
@@ -30,22 +30,26 @@ export const countSpots = async (db: Database): Promise<number> => {
 export const listSpots = (db: Database): Promise<Spot[]> =>
   db.select().from(spots).where(isLive).orderBy(desc(spots.createdAt));
 
-export const listSpotSummaries = async (db: Database): Promise<SpotSummary[]> => {
-  const isVisit = and(eq(sessions.spotId, spots.id), isLiveSession);
-  const coverSessionQuery = db
+const isVisit = and(eq(sessions.spotId, spots.id), isLiveSession);
+
+/** A subquery that walks the spot's visits from the latest, and stops at the first matching photo. */
+const selectLatestVisitId = (db: Database, photoCondition?: SQL): SQL =>
+  sql`${db
     .select({ id: sessions.id })
     .from(sessions)
     .innerJoin(photos, and(eq(photos.sessionId, sessions.id), eq(photos.deleted, false)))
-    .where(isVisit)
-    // False sorts first, so any artwork outranks a later photo of the scene.
-    .orderBy(eq(photos.photoType, "scene"), desc(sessions.startedAt))
-    .limit(1);
+    .where(and(isVisit, photoCondition))
+    .orderBy(desc(sessions.startedAt))
+    .limit(1)}`;
+
+export const listSpotSummaries = async (db: Database): Promise<SpotSummary[]> => {
+  const artworkVisitId = selectLatestVisitId(db, ne(photos.photoType, "scene"));
   const rows = await db
     .select({
       ...getTableColumns(spots),
       visitCount: count(sessions.id),
       lastVisitAt: max(sessions.startedAt),
-      coverSessionId: sql<string | null>`${coverSessionQuery}`,
+      coverSessionId: sql<string | null>`coalesce(${artworkVisitId}, ${selectLatestVisitId(db)})`,
     })
     .from(spots)
     .leftJoin(sessions, isVisit)
