@@ -15,13 +15,15 @@ export class PhotosService {
   ) {}
 
   async uploadPhoto(userId: string, photoId: string, bytes: Buffer): Promise<UploadResult> {
-    const photo = await this.getPhoto(userId, photoId);
+    const [photo, { full, thumbnail }, storageKey] = await Promise.all([
+      this.getPhoto(userId, photoId),
+      processPhoto(bytes),
+      createStorageKey(userId, photoId, bytes),
+    ]);
     if (photo.storageKey !== null) {
       return { storageKey: photo.storageKey };
     }
 
-    const { full, thumbnail } = await processPhoto(bytes);
-    const storageKey = createStorageKey(userId, photoId, bytes);
     // The objects are written before the row, so a stored key always has both of them.
     await Promise.all([
       this.storage.putObject(getObjectKey(storageKey, 'full'), full),
