@@ -1,4 +1,5 @@
 import { and, asc, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
+import omit from "lodash/omit";
 import { calculateMovedKeys, type ItemMove } from "@/domain/ordering/order-keys";
 import type { Piece } from "@/domain/portfolio/piece";
 import type { Database } from "@/lib/database/local-store";
@@ -12,7 +13,14 @@ export const PIECE_TABLES = [photos, sessions, spots];
 const { title, medium, palette, startedAt, utcOffsetMinutes } = getTableColumns(sessions);
 
 const PIECE_COLUMNS = {
-  ...getTableColumns(photos),
+  ...omit(
+    getTableColumns(photos),
+    "isPending",
+    "syncError",
+    "uploadFailure",
+    "uploadFailureCount",
+    "nextUploadAt",
+  ),
   session: { title, medium, palette, startedAt, utcOffsetMinutes },
   spotName: spots.name,
 };
