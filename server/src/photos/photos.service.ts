@@ -15,20 +15,24 @@ export class PhotosService {
   ) {}
 
   async uploadPhoto(userId: string, photoId: string, bytes: Buffer): Promise<UploadResult> {
-    const [photo, { full, thumbnail }, storageKey] = await Promise.all([
-      this.getPhoto(userId, photoId),
-      processPhoto(bytes),
-      createStorageKey(userId, photoId, bytes),
-    ]);
+    const photo = await this.getPhoto(userId, photoId);
     if (photo.storageKey !== null) {
       return { storageKey: photo.storageKey };
     }
 
+    const [{ full, thumbnail }, storageKey] = await Promise.all([
+      processPhoto(bytes),
+      createStorageKey(userId, photoId, bytes),
+    ]);
     // The objects are written before the row, so a stored key always has both of them.
-    await Promise.all([
+    const objectWrites = [
       this.storage.putObject(getObjectKey(storageKey, 'full'), full),
       this.storage.putObject(getObjectKey(storageKey, 'thumbnail'), thumbnail),
-    ]);
+    ];
+    // If one write fails, the other must not outlive the request and overlap its retry.
+    await Promise.allSettled(objectWrites);
+    await Promise.all(objectWrites);
+
     const { affected } = await this.dataSource.transaction(async (manager) => {
       const revision = await allocateRevisions(userId, 1, manager);
       return manager.update(
