@@ -23,7 +23,7 @@ const readUploadStates = async (device: SignedInDevice) => {
   return photos.map(({ uploadState }) => uploadState);
 };
 
-describe("acceptance check 1", () => {
+describe("a new account", () => {
   it("shows a new account streak 0, XP 0 and the empty state", async () => {
     await renderApp("/");
 
@@ -33,7 +33,7 @@ describe("acceptance check 1", () => {
   });
 });
 
-describe("acceptance check 2", () => {
+describe("a timed session", () => {
   it("lists a 25-minute watercolour session and awards 15 XP", async () => {
     await renderApp("/");
 
@@ -49,7 +49,7 @@ describe("acceptance check 2", () => {
   });
 });
 
-describe("acceptance check 4", () => {
+describe("the streak", () => {
   const sessions = [
     buildSession({ title: "Yesterday", startedAt: "2027-06-11T08:00:00.000Z" }),
     buildSession({ title: "Today", startedAt: "2027-06-12T08:00:00.000Z" }),
@@ -73,7 +73,7 @@ describe("acceptance check 4", () => {
   });
 });
 
-describe("acceptance check 9", () => {
+describe("a session recorded offline", () => {
   it("saves a session offline with its photos pending", async () => {
     const device = await recordOfflineWithTwoPhotos();
 
