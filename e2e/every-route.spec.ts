@@ -23,6 +23,15 @@ const openRoute = async (page: Page, path: string): Promise<void> => {
   await expect(page.getByText("Nothing here", { exact: true })).toBeHidden();
 };
 
+// The browser reports a scheme change at its next frame, and React has rendered it by the next idle period.
+const waitForRender = (page: Page): Promise<unknown> =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 5000 })),
+      ),
+  );
+
 const findSeriousViolations = async (page: Page): Promise<string[]> => {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -40,6 +49,7 @@ const auditRoute = async (page: Page, path: string): Promise<string[]> => {
   await openRoute(page, path);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
+    await waitForRender(page);
     problems.push(...(await findSeriousViolations(page)));
   }
   return problems;
@@ -57,6 +67,7 @@ test.describe("signed in", () => {
   test.beforeAll(async ({ browser }) => {
     page = await (await browser.newContext()).newPage();
     await signInWithPassword(page, await seedAccountCopy(PREMIUM_DEMO_ACCOUNT));
+    await page.getByText("Recent sessions").waitFor();
   });
 
   test.afterAll(() => page.context().close());

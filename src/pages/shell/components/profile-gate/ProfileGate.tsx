@@ -4,6 +4,7 @@ import { UserSettingsContext, useUserSettingsQuery } from "@/lib/settings/user-s
 import { OverlayProvider } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { ToastHost } from "@/shared/ui/toast-host/ToastHost";
 import { ColorSchemeContext } from "@/theme/ColorSchemeContext";
+import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { FailureScreen } from "../../screens/FailureScreen";
 import { NavigationTheme } from "../navigation-theme/NavigationTheme";
 
@@ -12,13 +13,15 @@ type ProfileGateProps = { onboarding: ReactNode; children: ReactNode };
 /** Renders `onboarding` until the account has a profile, and `children` from then on. */
 export const ProfileGate = ({ onboarding, children }: ProfileGateProps): ReactNode => {
   const { t } = useTranslation();
+  // Provided from here, so a part that mounts while the system switches cannot keep the old scheme.
+  const systemScheme = useAppTheme().colorScheme;
   const { data: userSettings, isError, refetch } = useUserSettingsQuery();
 
   if (userSettings === undefined) {
     return isError && <FailureScreen message={t("common.errors.readFailed")} onRetry={refetch} />;
   }
   return (
-    <ColorSchemeContext value={userSettings?.preferredColorScheme ?? null}>
+    <ColorSchemeContext value={userSettings?.preferredColorScheme ?? systemScheme}>
       <UserSettingsContext value={userSettings}>
         <NavigationTheme>
           <OverlayProvider>{userSettings === null ? onboarding : children}</OverlayProvider>
