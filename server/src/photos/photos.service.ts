@@ -1,11 +1,13 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
-import { DataSource, IsNull } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { ObjectStorage } from '../storage/object-storage.js';
-import { allocateRevisions } from '../sync/queries/allocate-revisions.js';
 import { PhotoEntity } from '../sync/records/photo.entity.js';
 import type { PhotoSize, UploadResult } from './photos.schemas.js';
 import { processPhoto } from './process-photo.js';
+import { setStorageKey } from './set-storage-key.js';
 import { createStorageKey, getObjectKey } from './storage-keys.js';
+
+type UploadTarget = { storageKey: string; isStored: boolean };
 
 @Injectable()
 export class PhotosService {
@@ -15,15 +17,14 @@ export class PhotosService {
   ) {}
 
   async uploadPhoto(userId: string, photoId: string, bytes: Buffer): Promise<UploadResult> {
-    const photo = await this.getPhoto(userId, photoId);
-    if (photo.storageKey !== null) {
-      return { storageKey: photo.storageKey };
+    const [{ full, thumbnail }, { storageKey, isStored }] = await Promise.all([
+      processPhoto(bytes),
+      this.prepareUpload(userId, photoId, bytes),
+    ]);
+    if (isStored) {
+      return { storageKey };
     }
 
-    const [{ full, thumbnail }, storageKey] = await Promise.all([
-      processPhoto(bytes),
-      createStorageKey(userId, photoId, bytes),
-    ]);
     // The objects are written before the row, so a stored key always has both of them.
     const objectWrites = [
       this.storage.putObject(getObjectKey(storageKey, 'full'), full),
@@ -33,20 +34,25 @@ export class PhotosService {
     await Promise.allSettled(objectWrites);
     await Promise.all(objectWrites);
 
-    const { affected } = await this.dataSource.transaction(async (manager) => {
-      const revision = await allocateRevisions(userId, 1, manager);
-      return manager.update(
-        PhotoEntity,
-        { userId, id: photoId, storageKey: IsNull() },
-        { storageKey, byteCount: full.length, revision },
-      );
-    });
-    return affected === 1 ? { storageKey } : this.discardDuplicateUpload(userId, photoId, storageKey);
+    const storedPhoto = { userId, id: photoId, storageKey, byteCount: full.length };
+    const isFirstUpload = await setStorageKey(storedPhoto, this.dataSource.manager);
+    return isFirstUpload ? { storageKey } : this.discardDuplicateUpload(userId, photoId, storageKey);
   }
 
   async downloadPhoto(userId: string, photoId: string, size: PhotoSize): Promise<Buffer> {
     const storageKey = await this.getStorageKey(userId, photoId);
     return this.storage.getObject(getObjectKey(storageKey, size));
+  }
+
+  /** The steps of an upload that need no pixels, and so can run during the image work. */
+  private async prepareUpload(userId: string, photoId: string, bytes: Buffer): Promise<UploadTarget> {
+    const photo = await this.getPhoto(userId, photoId);
+    if (photo.storageKey !== null) {
+      return { storageKey: photo.storageKey, isStored: true };
+    }
+    const storageKey = await createStorageKey(userId, photoId, bytes);
+    await this.storage.createPrefix(storageKey);
+    return { storageKey, isStored: false };
   }
 
   /** A concurrent upload set the key first. Its objects are also this upload's if the bytes were equal. */

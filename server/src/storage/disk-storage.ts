@@ -1,19 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { writeFile } from 'node:fs';
+import { mkdir, readFile, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import type { ObjectStorage } from './object-storage.js';
 
 const OWNER_ONLY_MODE = 0o700;
 
+// The writeFile of node:fs/promises returns to the event loop after each 512 KiB.
+const writeWholeFile = promisify(writeFile);
+
 export class DiskStorage implements ObjectStorage {
   constructor(private readonly directory: string) {}
+
+  async createPrefix(prefix: string): Promise<void> {
+    await mkdir(join(this.directory, prefix), { recursive: true, mode: OWNER_ONLY_MODE });
+  }
 
   async putObject(key: string, bytes: Buffer): Promise<void> {
     const path = join(this.directory, key);
     const temporaryPath = `${path}.${randomUUID()}.tmp`;
-    await mkdir(dirname(path), { recursive: true, mode: OWNER_ONLY_MODE });
     try {
-      await writeFile(temporaryPath, bytes, { flush: true });
+      await writeWholeFile(temporaryPath, bytes, { flush: true });
       await rename(temporaryPath, path);
     } catch (error) {
       await rm(temporaryPath, { force: true });

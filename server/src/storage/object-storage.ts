@@ -1,5 +1,8 @@
 /** Keys are "/"-separated paths that the server builds from UUIDs and hashes, never from a user's text. */
 export abstract class ObjectStorage {
+  /** Must precede `putObject` of a key directly under `${prefix}/`. Succeeds when repeated. */
+  abstract createPrefix(prefix: string): Promise<void>;
+
   /** Atomic and durable: once it resolves the object survives a crash, and no reader sees a partial object. */
   abstract putObject(key: string, bytes: Buffer): Promise<void>;
 

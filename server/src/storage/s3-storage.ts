@@ -28,6 +28,9 @@ export class S3Storage implements ObjectStorage {
     });
   }
 
+  /** A bucket has no directories. */
+  async createPrefix(): Promise<void> {}
+
   async putObject(key: string, bytes: Buffer): Promise<void> {
     await this.client.send(new PutObjectCommand({ Bucket: this.bucket, Key: key, Body: bytes }));
   }

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { dirname } from 'node:path/posix';
 import type { ObjectStorage } from '../../src/storage/object-storage.js';
 
 const S3_LIST_PAGE_SIZE = 1000;
@@ -7,6 +8,10 @@ const S3_LIST_PAGE_SIZE = 1000;
 export const defineStorageContract = (storage: ObjectStorage): void => {
   const rootPrefix = `contract-${randomUUID()}`;
   const generateKey = (): string => `${rootPrefix}/${randomUUID()}`;
+  const storeObject = async (key: string, bytes: Buffer): Promise<void> => {
+    await storage.createPrefix(dirname(key));
+    await storage.putObject(key, bytes);
+  };
 
   afterAll(() => storage.deleteObjects(rootPrefix));
 
@@ -14,7 +19,7 @@ export const defineStorageContract = (storage: ObjectStorage): void => {
     const key = `${generateKey()}/nested/full.jpg`;
     const bytes = randomBytes(1_000_000);
 
-    await storage.putObject(key, bytes);
+    await storeObject(key, bytes);
 
     expect(bytes.equals(await storage.getObject(key))).toBe(true);
   });
@@ -23,7 +28,7 @@ export const defineStorageContract = (storage: ObjectStorage): void => {
     const key = generateKey();
     const bytes = randomBytes(1_000_000);
 
-    await Promise.all([storage.putObject(key, bytes), storage.putObject(key, bytes)]);
+    await Promise.all([storeObject(key, bytes), storeObject(key, bytes)]);
 
     expect(bytes.equals(await storage.getObject(key))).toBe(true);
   });
@@ -34,8 +39,8 @@ export const defineStorageContract = (storage: ObjectStorage): void => {
 
   it('deletes the objects at every depth under a prefix', async () => {
     const prefix = generateKey();
-    await storage.putObject(`${prefix}/full.jpg`, Buffer.from('a'));
-    await storage.putObject(`${prefix}/nested/full.jpg`, Buffer.from('b'));
+    await storeObject(`${prefix}/full.jpg`, Buffer.from('a'));
+    await storeObject(`${prefix}/nested/full.jpg`, Buffer.from('b'));
 
     await storage.deleteObjects(prefix);
 
@@ -45,7 +50,7 @@ export const defineStorageContract = (storage: ObjectStorage): void => {
 
   it('keeps a sibling whose name starts with the deleted prefix', async () => {
     const prefix = generateKey();
-    await storage.putObject(`${prefix}0/full.jpg`, Buffer.from('sibling'));
+    await storeObject(`${prefix}0/full.jpg`, Buffer.from('sibling'));
 
     await storage.deleteObjects(prefix);
 
@@ -55,7 +60,7 @@ export const defineStorageContract = (storage: ObjectStorage): void => {
   it('deletes more objects than one listing page holds', async () => {
     const prefix = generateKey();
     const keys = Array.from({ length: S3_LIST_PAGE_SIZE }, (_, index) => `${prefix}/${index}.jpg`);
-    await Promise.all([...keys, `${prefix}/last.jpg`].map((key) => storage.putObject(key, Buffer.from('a'))));
+    await Promise.all([...keys, `${prefix}/last.jpg`].map((key) => storeObject(key, Buffer.from('a'))));
 
     await storage.deleteObjects(prefix);
 
