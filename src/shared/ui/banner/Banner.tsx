@@ -6,6 +6,7 @@ import { Icon } from "@/shared/ui/icon/Icon";
 import { LinkButton } from "@/shared/ui/link-button/LinkButton";
 import { Text } from "@/shared/ui/text/Text";
 import type { Colors } from "@/theme/colors.constant";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { RADIUS, SPACING } from "@/theme/layout.constant";
 
@@ -25,6 +26,7 @@ export const Banner = ({
   action,
 }: BannerProps): ReactElement => {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View aria-live="polite" style={styles.banner}>
       <Icon icon={icon} size={22} color={tone} />
@@ -35,8 +37,9 @@ export const Banner = ({
             {message}
           </Text>
         )}
+        {action && isLargeText && <LinkButton {...action} style={styles.stackedAction} />}
       </View>
-      {action && <LinkButton {...action} />}
+      {action && !isLargeText && <LinkButton {...action} />}
     </View>
   );
 };
@@ -52,4 +55,5 @@ const createStyles = (colors: Colors) =>
       backgroundColor: colors.surfaceMuted,
     },
     content: { flex: 1 },
+    stackedAction: { alignSelf: "flex-start" },
   });

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
 
 export type ListRowProps = {
@@ -23,25 +24,33 @@ export const ListRow = ({
   value,
   isDestructive = false,
   children,
-}: ListRowProps): ReactElement => (
-  <View style={styles.row}>
-    {icon && <Icon icon={icon} color={isDestructive ? "error" : "textSecondary"} />}
-    <View style={styles.labels}>
-      <Text color={isDestructive ? "error" : "textPrimary"}>{label}</Text>
-      {description !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {description}
+}: ListRowProps): ReactElement => {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.row}>
+      {icon && <Icon icon={icon} color={isDestructive ? "error" : "textSecondary"} />}
+      <View style={styles.labels}>
+        <Text color={isDestructive ? "error" : "textPrimary"}>{label}</Text>
+        {value !== undefined && isLargeText && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {value}
+          </Text>
+        )}
+        {description !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && !isLargeText && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
         </Text>
       )}
+      {children}
     </View>
-    {value !== undefined && (
-      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.value}>
-        {value}
-      </Text>
-    )}
-    {children}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

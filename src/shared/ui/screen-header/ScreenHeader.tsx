@@ -34,7 +34,13 @@ export const ScreenHeader = ({
         onPress={onExit}
       />
       {title !== undefined && (
-        <Text role="heading" variant="section" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="section"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

@@ -13,7 +13,7 @@ export const SectionHeader = ({ title, detail, action }: SectionHeaderProps): Re
       {title}
     </Text>
     {detail !== undefined && (
-      <Text variant="metadata" color="textSecondary" align="right" style={styles.text}>
+      <Text variant="metadata" color="textSecondary" style={styles.text}>
         {detail}
       </Text>
     )}
@@ -24,9 +24,10 @@ export const SectionHeader = ({ title, detail, action }: SectionHeaderProps): Re
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
   text: { flexShrink: 1 },
   // The negative margin keeps the full touch target without making the row taller.

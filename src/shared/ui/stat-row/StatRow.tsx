@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/shared/ui/card/Card";
 import { Text } from "@/shared/ui/text/Text";
 import type { Colors } from "@/theme/colors.constant";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SPACING } from "@/theme/layout.constant";
 
@@ -10,10 +11,15 @@ export type Stat = { value: string; label: string };
 
 export const StatRow = ({ stats }: { stats: Stat[] }): ReactElement => {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
-    <Card style={styles.card}>
+    <Card style={!isLargeText && styles.columns}>
       {stats.map((stat, index) => (
-        <View key={stat.label} accessible style={[styles.stat, index > 0 && styles.dividedStat]}>
+        <View
+          key={stat.label}
+          accessible
+          style={isLargeText ? styles.row : [styles.column, index > 0 && styles.dividedColumn]}
+        >
           <Text variant="heading">{stat.value}</Text>
           <Text variant="metadata" color="textSecondary">
             {stat.label}
@@ -26,7 +32,8 @@ export const StatRow = ({ stats }: { stats: Stat[] }): ReactElement => {
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    card: { flexDirection: "row", gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.md },
-    stat: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-    dividedStat: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+    columns: { flexDirection: "row", gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.md },
+    column: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+    dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.md },
   });

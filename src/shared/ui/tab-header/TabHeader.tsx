@@ -13,7 +13,7 @@ type TabHeaderProps = {
 export const TabHeader = ({ overline, title, children }: TabHeaderProps): ReactElement => (
   <View style={styles.header}>
     <View style={styles.titles}>
-      <Text variant="metadata" color="textSecondary" numberOfLines={1}>
+      <Text variant="metadata" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {overline}
       </Text>
       <Text role="heading" variant="title" numberOfLines={1}>
