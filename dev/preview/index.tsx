@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 import { createStandIns, persistState, restoreState } from "@dev/stand-ins";
 import { registerRootComponent } from "expo";
 import { Root } from "@/Root";
+import { SystemColorSchemeProvider } from "@/theme/SystemColorSchemeProvider";
 import { DesktopFrame } from "./components/desktop-frame/DesktopFrame";
 import { createPreviewServices } from "./services/preview-services";
 import { exposeStandIns } from "./stand-in-handle";
@@ -22,7 +23,11 @@ const desktopQuery = window.matchMedia("(min-width: 1025px)");
 desktopQuery.addEventListener("change", () => window.location.reload());
 
 if (desktopQuery.matches) {
-  registerRootComponent(() => <DesktopFrame standIns={standIns} />);
+  registerRootComponent(() => (
+    <SystemColorSchemeProvider>
+      <DesktopFrame standIns={standIns} />
+    </SystemColorSchemeProvider>
+  ));
 } else {
   void createPreviewServices(standIns).then((services) =>
     registerRootComponent(() => <Root services={services} />),

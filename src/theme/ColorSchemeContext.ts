@@ -1,5 +1,5 @@
 import { createContext } from "react";
 import type { ColorScheme } from "./colors.constant";
 
-/** Overrides the system's scheme for a subtree; null follows the system. */
-export const ColorSchemeContext = createContext<ColorScheme | null>(null);
+/** The system's scheme, unless the user's setting or an always-dark screen overrides it. */
+export const ColorSchemeContext = createContext<ColorScheme>("light");

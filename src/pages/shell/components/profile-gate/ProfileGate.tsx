@@ -13,7 +13,6 @@ type ProfileGateProps = { onboarding: ReactNode; children: ReactNode };
 /** Renders `onboarding` until the account has a profile, and `children` from then on. */
 export const ProfileGate = ({ onboarding, children }: ProfileGateProps): ReactNode => {
   const { t } = useTranslation();
-  // Provided from here, so a part that mounts while the system switches cannot keep the old scheme.
   const systemScheme = useAppTheme().colorScheme;
   const { data: userSettings, isError, refetch } = useUserSettingsQuery();
 
