@@ -35,7 +35,8 @@ export const Chip = ({
   accessibilityLabel,
 }: ChipProps): ReactElement => {
   const styles = useStyles(createStyles);
-  const color = isSelected ? "accent" : "textPrimary";
+  const enabledColor = isSelected ? "accent" : "textPrimary";
+  const color = isDisabled ? "outline" : enabledColor;
 
   return (
     <Touchable
@@ -46,7 +47,7 @@ export const Chip = ({
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text
           variant={isSelected ? "captionLabel" : "caption"}
@@ -69,7 +70,13 @@ export const Chip = ({
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    touchTarget: { maxWidth: "100%", minWidth: MIN_TOUCH_TARGET, paddingVertical: SPACING.xs },
+    // A disabled chip stays opaque, because it can lie over the map.
+    touchTarget: {
+      maxWidth: "100%",
+      minWidth: MIN_TOUCH_TARGET,
+      paddingVertical: SPACING.xs,
+      opacity: 1,
+    },
     chip: {
       ...getSurfaceStyle(colors),
       minHeight: MIN_TOUCH_TARGET - 2 * SPACING.xs,
@@ -80,5 +87,6 @@ const createStyles = (colors: Colors) =>
       paddingHorizontal: SPACING.md,
     },
     selected: getSelectedStyle(colors),
+    disabled: { backgroundColor: colors.surfaceMuted, borderColor: colors.divider },
     label: { flexShrink: 1 },
   });

@@ -15,9 +15,9 @@ export const Touchable = ({ style, ...pressableProps }: TouchableProps): ReactEl
     role="button"
     {...pressableProps}
     style={({ pressed }) => [
+      pressableProps.disabled && styles.disabled,
       style,
       pressed && styles.pressed,
-      pressableProps.disabled && styles.disabled,
     ]}
   />
 );
