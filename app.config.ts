@@ -6,6 +6,39 @@ import { COLORS } from "./src/theme/colors.constant";
 
 const APPLICATION_ID = "app.pochade";
 
+// Gradle merges these in from the manifests of libraries and of their own dependencies.
+// WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // expo-secure-store: biometric unlock.
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // expo-application: the install referrer.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // expo-notifications: push messages.
+  "android.permission.WAKE_LOCK",
+  "com.google.android.c2dm.permission.RECEIVE",
+  // expo-notifications: a count on the launcher icon.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 export const appConfig: ExpoConfig = {
   name: "Pochade",
   slug: "pochade",
@@ -37,17 +70,12 @@ export const appConfig: ExpoConfig = {
       monochromeImage: "./assets/icons/adaptive-monochrome.png",
       backgroundColor: COLORS.light.accent,
     },
-    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
-    blockedPermissions: [
-      "android.permission.ACCESS_WIFI_STATE",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "com.google.android.c2dm.permission.RECEIVE",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     "expo-router",
     "expo-localization",
+    "@maplibre/maplibre-react-native",
     // react-native-nitro-image calls Bitmap and Color APIs that Android 8 added.
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     [
