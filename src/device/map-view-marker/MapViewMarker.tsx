@@ -1,11 +1,23 @@
-import { Marker } from "@maplibre/maplibre-react-native";
+import { Marker, type PixelPoint } from "@maplibre/maplibre-react-native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
+import type { Size } from "@/domain/photos/image-geometry";
 import type { MapMarker } from "@/lib/services/map-view.types";
 
-type MapViewMarkerProps = { marker: MapMarker; zIndex: number; onPress: () => void };
+type MapViewMarkerProps = {
+  marker: MapMarker;
+  zIndex: number;
+  onSizeChange: (size: Size) => void;
+  /** Only a tap on Android has a `tapPoint`: iOS reports the marker's own position instead. */
+  onPress: (tapPoint?: PixelPoint) => void;
+};
 
-export const MapViewMarker = ({ marker, zIndex, onPress }: MapViewMarkerProps): ReactElement => (
+export const MapViewMarker = ({
+  marker,
+  zIndex,
+  onSizeChange,
+  onPress,
+}: MapViewMarkerProps): ReactElement => (
   <Marker
     id={marker.id}
     lngLat={[marker.coordinates.lng, marker.coordinates.lat]}
@@ -14,7 +26,7 @@ export const MapViewMarker = ({ marker, zIndex, onPress }: MapViewMarkerProps): 
     onPress={(event) => {
       // The event would otherwise bubble to the map's onPress.
       event.stopPropagation();
-      onPress();
+      onPress(Platform.OS === "android" ? event.nativeEvent.point : undefined);
     }}
   >
     <View
@@ -23,6 +35,7 @@ export const MapViewMarker = ({ marker, zIndex, onPress }: MapViewMarkerProps): 
       aria-label={marker.accessibilityLabel}
       accessibilityActions={marker.onPress && [{ name: "activate" }]}
       onAccessibilityAction={() => onPress()}
+      onLayout={({ nativeEvent }) => onSizeChange(nativeEvent.layout)}
     >
       {marker.content}
     </View>

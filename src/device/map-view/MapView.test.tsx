@@ -1,11 +1,12 @@
 import { TransformRequestManager } from "@maplibre/maplibre-react-native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
-import { View } from "react-native";
-import type { MapViewHandle, MapViewProps } from "@/lib/services/map-view.types";
+import { Platform, View } from "react-native";
+import type { MapMarker, MapViewHandle, MapViewProps } from "@/lib/services/map-view.types";
 import { MapView } from "./MapView";
 
 const mockViewState = { center: [-9.14, 38.71], zoom: 13, bounds: [-9.2, 38.6, -9.1, 38.8] };
+const mockMap = { getViewState: async () => mockViewState, project: async () => [100, 200] };
 const mockCamera = { easeTo: jest.fn(), fitBounds: jest.fn() };
 
 jest.mock("@maplibre/maplibre-react-native", () => {
@@ -14,7 +15,7 @@ jest.mock("@maplibre/maplibre-react-native", () => {
   return {
     TransformRequestManager: { addHeader: jest.fn(() => "header-id"), removeHeader: jest.fn() },
     Map: ({ ref, ...props }: { ref: unknown }) => {
-      useImperativeHandle(ref, () => ({ getViewState: async () => mockViewState }));
+      useImperativeHandle(ref, () => mockMap);
       return <HostView testID="native-map" {...props} />;
     },
     Camera: ({ ref }: { ref: unknown }) => {
@@ -27,13 +28,14 @@ jest.mock("@maplibre/maplibre-react-native", () => {
 
 const LISBON_CAMERA = { center: { lat: 38.71, lng: -9.14 }, zoom: 13 };
 
-const buildMarker = () => ({
+const buildMarker = (overrides: Partial<MapMarker> = {}): MapMarker => ({
   id: "spot-1",
   coordinates: LISBON_CAMERA.center,
-  anchor: "center" as const,
+  anchor: "center",
   accessibilityLabel: "Harbour",
   content: <View />,
   onPress: jest.fn(),
+  ...overrides,
 });
 
 const pressMarker = (stopPropagation = jest.fn()) =>
@@ -138,5 +140,73 @@ describe("MapView", () => {
     await emitMapEvent("press");
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("MapView with overlapping markers", () => {
+  /** Stacks the markers at the point (100, 200), and returns a mock that gets each pressed id. */
+  const renderOverlappingMarkers = () => {
+    const onPress = jest.fn();
+    const stack = [
+      { id: "lower", anchor: "center", edge: 100 },
+      { id: "middle", anchor: "center", edge: 40 },
+      { id: "upper", anchor: "bottom", edge: 30 },
+    ] as const;
+    renderMap({
+      markers: stack.map(({ id, anchor }) =>
+        buildMarker({ id, anchor, accessibilityLabel: id, onPress: () => onPress(id) }),
+      ),
+    });
+    for (const { id, edge } of stack) {
+      fireEvent(screen.getByRole("button", { name: id }), "layout", {
+        nativeEvent: { layout: { width: edge, height: edge } },
+      });
+    }
+    return onPress;
+  };
+
+  const emitLowerMarkerEvent = (name: string, nativeEvent: object) =>
+    act(async () =>
+      fireEvent(screen.getByRole("button", { name: "lower" }), name, {
+        nativeEvent,
+        stopPropagation: jest.fn(),
+      }),
+    );
+
+  afterEach(() => {
+    jest.restoreAllMocks();
+  });
+
+  it.each([
+    [[100, 190], "upper"],
+    [[100, 175], "upper"],
+    [[100, 210], "middle"],
+    [[118, 190], "middle"],
+    [[125, 190], "lower"],
+    [[100, 165], "lower"],
+  ])("gives an Android tap at %j to the %s marker", async (point, expectedId) => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const onPress = renderOverlappingMarkers();
+
+    await emitLowerMarkerEvent("press", { point });
+
+    expect(onPress.mock.calls).toEqual([[expectedId]]);
+  });
+
+  it("gives an iOS tap to the marker that reports it", async () => {
+    const onPress = renderOverlappingMarkers();
+
+    await emitLowerMarkerEvent("press", { point: [100, 200] });
+
+    expect(onPress.mock.calls).toEqual([["lower"]]);
+  });
+
+  it("lets a screen reader activate a covered marker", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const onPress = renderOverlappingMarkers();
+
+    await emitLowerMarkerEvent("accessibilityAction", { actionName: "activate" });
+
+    expect(onPress.mock.calls).toEqual([["lower"]]);
   });
 });

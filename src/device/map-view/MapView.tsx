@@ -3,6 +3,7 @@ import {
   type CameraRef,
   Map as MapLibreMap,
   type MapRef,
+  type PixelPoint,
   TransformRequestManager,
   type ViewState,
 } from "@maplibre/maplibre-react-native";
@@ -10,8 +11,10 @@ import escapeRegExp from "lodash/escapeRegExp";
 import { type ReactElement, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { MapViewMarker } from "@/device/map-view-marker/MapViewMarker";
-import type { MapViewProps, MapViewport } from "@/lib/services/map-view.types";
+import type { Size } from "@/domain/photos/image-geometry";
+import type { MapMarker, MapViewProps, MapViewport } from "@/lib/services/map-view.types";
 import { CAMERA_ANIMATION_MS, MAX_CAMERA_ZOOM, NO_PADDING } from "./camera.constant";
+import { findTopMarker } from "./find-top-marker";
 
 type CameraMove = (camera: CameraRef) => void;
 
@@ -33,6 +36,7 @@ export const MapView = ({
   const cameraRef = useRef<CameraRef>(null);
   const isStyleLoadedRef = useRef(false);
   const isLastTouchOnMarkerRef = useRef(false);
+  const markerSizesRef = useRef(new Map<string, Size>());
   const pendingMoveRef = useRef<CameraMove>(null);
   const [{ center: initialCenter, zoom: initialZoom }] = useState(initialCamera);
   const duration = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
@@ -84,6 +88,17 @@ export const MapView = ({
     }
   };
 
+  // Android gives a tap to the earliest added marker under it, even when another is drawn on top.
+  const handleMarkerPress = async (marker: MapMarker, tapPoint?: PixelPoint): Promise<void> => {
+    isLastTouchOnMarkerRef.current = true;
+    const upperMarkers = markers.slice(markers.indexOf(marker) + 1);
+    const coveringMarker =
+      tapPoint && mapRef.current
+        ? await findTopMarker(mapRef.current, upperMarkers, markerSizesRef.current, tapPoint)
+        : undefined;
+    (coveringMarker ?? marker).onPress?.();
+  };
+
   return (
     <MapLibreMap
       ref={mapRef}
@@ -116,10 +131,8 @@ export const MapView = ({
           key={marker.id}
           marker={marker}
           zIndex={index}
-          onPress={() => {
-            isLastTouchOnMarkerRef.current = true;
-            marker.onPress?.();
-          }}
+          onSizeChange={(size) => markerSizesRef.current.set(marker.id, size)}
+          onPress={(tapPoint) => handleMarkerPress(marker, tapPoint)}
         />
       ))}
     </MapLibreMap>
