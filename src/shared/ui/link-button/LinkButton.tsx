@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { MIN_TOUCH_TARGET } from "@/theme/layout.constant";
+import { MIN_TOUCH_TARGET, SPACING } from "@/theme/layout.constant";
 
 type LinkButtonProps = {
   label: string;
@@ -27,7 +27,7 @@ export const LinkButton = ({
     onPress={() => onPress()}
     style={[styles.button, style]}
   >
-    <Text variant="captionLabel" color={color}>
+    <Text variant="captionLabel" color={color} align="center">
       {label}
     </Text>
   </Touchable>
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
+    paddingVertical: SPACING.sm,
   },
 });

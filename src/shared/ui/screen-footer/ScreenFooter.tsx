@@ -27,5 +27,5 @@ const createStyles = (colors: Colors) =>
       borderTopColor: colors.divider,
       backgroundColor: colors.background,
     },
-    content: { ...CONTENT_COLUMN, gap: SPACING.xs, paddingVertical: SPACING.md },
+    content: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingVertical: SPACING.md },
   });

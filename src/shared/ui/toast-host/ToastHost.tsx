@@ -7,8 +7,8 @@ import { CONTENT_COLUMN } from "@/theme/layout.constant";
 import { hideToast, useToastState } from "./toast-store";
 
 const TOAST_DURATION_MS = 5000;
-// Clears the tab bar and a ScreenFooter.
-const BOTTOM_OFFSET = 96;
+// Clears the floating button above the tab bar, and a ScreenFooter of two rows.
+const BOTTOM_OFFSET = 144;
 
 export const ToastHost = (): ReactElement | null => {
   const insets = useSafeAreaInsets();
