@@ -21,6 +21,14 @@ describe("listArtworkVisits", () => {
     expect(listArtworkVisits([visit])).toEqual([]);
   });
 
+  it("keeps a visit whose only photo is a starred scene", () => {
+    const photos = [buildPhoto({ photoType: "scene", inPortfolio: true })];
+
+    expect(listArtworkVisits([{ session: buildSession(), photos, spotName: null }])).toHaveLength(
+      1,
+    );
+  });
+
   it("prefers a finished piece to a later progress photo", () => {
     const photos = [buildPhoto({ photoType: "finished" }), buildPhoto({ photoType: "progress" })];
 

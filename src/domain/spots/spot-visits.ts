@@ -11,10 +11,13 @@ export type ComparisonSide = (typeof COMPARISON_SIDES)[number];
 
 export type VisitPair = Record<ComparisonSide, ArtworkVisit>;
 
-/** Keeps the visits that "Then and now" can compare: a photo of the scene is not artwork. */
+// An early photo defaults to the type "scene", but a star shows that it is the user's work.
+const isArtwork = (photo: LocalPhoto): boolean => photo.photoType !== "scene" || photo.inPortfolio;
+
+/** Keeps the visits that "Then and now" can compare. */
 export const listArtworkVisits = (visits: SessionPreview[]): ArtworkVisit[] =>
   visits.flatMap(({ session, photos }) => {
-    const artwork = selectCoverPhoto(photos.filter((photo) => photo.photoType !== "scene"));
+    const artwork = selectCoverPhoto(photos.filter(isArtwork));
     return artwork ? [{ session, artwork }] : [];
   });
 
