@@ -5,6 +5,7 @@ import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { Colors } from "@/theme/colors.constant";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { MIN_TOUCH_TARGET, SPACING } from "@/theme/layout.constant";
 import { getSelectedStyle, getSurfaceStyle } from "@/theme/surface-style";
@@ -35,6 +36,7 @@ export const Chip = ({
   accessibilityLabel,
 }: ChipProps): ReactElement => {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const enabledColor = isSelected ? "accent" : "textPrimary";
   const color = isDisabled ? "outline" : enabledColor;
 
@@ -52,7 +54,7 @@ export const Chip = ({
         <Text
           variant={isSelected ? "captionLabel" : "caption"}
           color={color}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.label}
         >
           {label}
