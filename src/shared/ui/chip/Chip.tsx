@@ -60,7 +60,7 @@ export const Chip = ({
           {label}
         </Text>
         {detail !== undefined && (
-          <Text variant="metadata" color="textSecondary">
+          <Text variant="metadata" color="textSecondary" style={styles.detail}>
             {detail}
           </Text>
         )}
@@ -91,4 +91,5 @@ const createStyles = (colors: Colors) =>
     selected: getSelectedStyle(colors),
     disabled: { backgroundColor: colors.surfaceMuted, borderColor: colors.divider },
     label: { flexShrink: 1 },
+    detail: { flexShrink: 0 },
   });

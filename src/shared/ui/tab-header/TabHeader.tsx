@@ -16,7 +16,7 @@ export const TabHeader = ({ overline, title, children }: TabHeaderProps): ReactE
       <Text variant="metadata" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {overline}
       </Text>
-      <Text role="heading" variant="title" numberOfLines={1}>
+      <Text role="heading" variant="title" numberOfLines={2}>
         {title}
       </Text>
     </View>
