@@ -7,7 +7,10 @@ import { navigateBack } from "@/shared/navigation/navigate-back";
 type DiscardPrompt = { title: string; message: string; cancelLabel?: string };
 
 /** Asks, then discards the draft and leaves the screen. `prompt` replaces the default wording. */
-export const useDiscardDraft = (draftId: string): ((prompt?: DiscardPrompt) => Promise<void>) => {
+export const useDiscardDraft = (
+  draftId: string,
+  leaveScreen = navigateBack,
+): ((prompt?: DiscardPrompt) => Promise<void>) => {
   const { t } = useTranslation();
   const confirmAction = useDestructiveAction();
   const discardMutation = useLocalMutation(discardDraft);
@@ -18,6 +21,6 @@ export const useDiscardDraft = (draftId: string): ((prompt?: DiscardPrompt) => P
       message: t("sessions.discard.message"),
       confirmLabel: t("sessions.discard.confirm"),
       ...prompt,
-      onConfirm: () => discardMutation.mutate(draftId, { onSuccess: navigateBack }),
+      onConfirm: () => discardMutation.mutate(draftId, { onSuccess: leaveScreen }),
     });
 };

@@ -1,6 +1,8 @@
+import { useMutation } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { SessionDraft } from "@/domain/records/session";
+import { useAccount } from "@/lib/account/AccountContext";
 import {
   deletePastDraftIfBlank,
   updateDraft,
@@ -11,6 +13,9 @@ import type { SessionFormValues } from "../form/session-schema";
 import { toEditableFields } from "../form/session-schema";
 import type { SessionFormApi } from "../form/useSessionForm";
 
+/** `hasFailed` means that the form holds changes which the draft lacks. */
+type AutosaveStatus = { hasFailed: boolean };
+
 /**
  * Writes each change to the draft, so the form survives a kill. A past session that the user
  * opens and closes without entering anything leaves no draft behind.
@@ -18,13 +23,19 @@ import type { SessionFormApi } from "../form/useSessionForm";
 export const useDraftAutosave = (
   { id, origin }: SessionDraft,
   { subscribe }: SessionFormApi,
-): void => {
+): AutosaveStatus => {
+  const { store } = useAccount();
   const navigation = useNavigation();
   const isImporting = useImportStatus(id).progress !== null;
   const hasChangedRef = useRef(false);
-  const { mutate: storeValues } = useLocalMutation((db, values: SessionFormValues) =>
-    updateDraft(db, id, toEditableFields(values)),
-  );
+  const [hasFailed, setHasFailed] = useState(false);
+  const { mutate: storeValues } = useMutation({
+    mutationFn: (values: SessionFormValues) =>
+      store.write((db) => updateDraft(db, id, toEditableFields(values))),
+    onSettled: (_result, error) => setHasFailed(error !== null),
+    // Each keystroke is a write, so only the first of consecutive failures shows the toast.
+    meta: hasFailed ? undefined : { isLocalWrite: true },
+  });
   const { mutate: deleteIfBlank } = useLocalMutation(deletePastDraftIfBlank);
 
   useEffect(
@@ -48,4 +59,6 @@ export const useDraftAutosave = (
       }),
     [navigation, origin, isImporting, deleteIfBlank],
   );
+
+  return { hasFailed };
 };

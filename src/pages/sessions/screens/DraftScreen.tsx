@@ -7,7 +7,6 @@ import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { useDraftQuery } from "@/shared/hooks/useDraftQuery";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
-import { DiscardDraftButton } from "../components/discard-draft-button/DiscardDraftButton";
 import { DraftForm } from "../components/draft-form/DraftForm";
 import { SessionSkeleton } from "../components/session-skeleton/SessionSkeleton";
 
@@ -17,9 +16,7 @@ export const DraftScreen = ({ origin }: Pick<SessionDraft, "origin">): ReactElem
 
   return (
     <Screen>
-      <ScreenHeader title={t("sessions.form.title")} exitType="close">
-        {draftQuery.data && <DiscardDraftButton draftId={draftQuery.data.id} />}
-      </ScreenHeader>
+      {!draftQuery.data && <ScreenHeader title={t("sessions.form.title")} exitType="close" />}
       <QueryContent query={draftQuery} skeleton={<SessionSkeleton />}>
         {(draft) =>
           isDraftEnded(draft) ? <DraftForm draft={draft} /> : <Redirect href="/timer" />

@@ -4,9 +4,18 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 
-export const DiscardDraftButton = ({ draftId }: { draftId: string }): ReactElement => {
+type DiscardDraftButtonProps = {
+  draftId: string;
+  /** Defaults to navigating back. */
+  onDiscarded?: () => void;
+};
+
+export const DiscardDraftButton = ({
+  draftId,
+  onDiscarded,
+}: DiscardDraftButtonProps): ReactElement => {
   const { t } = useTranslation();
-  const requestDiscard = useDiscardDraft(draftId);
+  const requestDiscard = useDiscardDraft(draftId, onDiscarded);
 
   return (
     <IconButton
