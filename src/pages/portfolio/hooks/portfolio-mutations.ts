@@ -1,5 +1,4 @@
 import { randomUUID } from "expo-crypto";
-import type { ItemMove } from "@/domain/ordering/order-keys";
 import type { Piece } from "@/domain/portfolio/piece";
 import {
   deleteCollection,
@@ -7,7 +6,6 @@ import {
   renameCollection,
 } from "@/lib/database/repositories/collection-repository";
 import { setPhotoStarred, updatePhoto } from "@/lib/database/repositories/photo-repository";
-import { movePiece } from "@/lib/database/repositories/portfolio-repository";
 import { type LocalMutation, useLocalMutation } from "@/lib/queries/local-mutation";
 
 type PieceChange = Pick<Piece, "id"> &
@@ -15,8 +13,6 @@ type PieceChange = Pick<Piece, "id"> &
 
 /** Without `id`, it describes a new collection. */
 type CollectionChange = { id?: string; name: string };
-
-export const useMovePieceMutation = (): LocalMutation<ItemMove> => useLocalMutation(movePiece);
 
 export const useToggleStarMutation = (): LocalMutation<Piece> =>
   useLocalMutation((db, piece: Piece) => setPhotoStarred(db, piece.id, !piece.inPortfolio));

@@ -4,10 +4,11 @@ import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { buildMove } from "@/domain/ordering/order-keys";
 import type { Piece } from "@/domain/portfolio/piece";
+import { movePiece } from "@/lib/database/repositories/portfolio-repository";
 import { playHaptic } from "@/lib/haptics/play-haptic";
+import { useGridMove } from "@/shared/hooks/useGridMove";
 import { useToday } from "@/shared/hooks/useToday";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
-import { useMovePieceMutation } from "../../hooks/portfolio-mutations";
 import { DRAG_DELAY_MS, PieceTile } from "../piece-tile/PieceTile";
 import { PieceViewer } from "../piece-viewer/PieceViewer";
 
@@ -21,7 +22,7 @@ type PieceGridProps = { pieces: Piece[]; footer: ReactNode };
 export const PieceGrid = ({ pieces, footer }: PieceGridProps): ReactElement => {
   const today = useToday();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const { mutate: writeMove } = useMovePieceMutation();
+  const { gridKey, writeMove } = useGridMove(movePiece);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const [scrolledPageCount, setScrolledPageCount] = useState(0);
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
@@ -37,7 +38,7 @@ export const PieceGrid = ({ pieces, footer }: PieceGridProps): ReactElement => {
     setScrolledPageCount(Math.max(pageCount, Math.ceil(requiredHeight / pageHeight)));
   };
 
-  const movePiece = (photoId: string, toIndex: number): void =>
+  const movePieceToIndex = (photoId: string, toIndex: number): void =>
     writeMove(buildMove(pieces, photoId, toIndex));
 
   return (
@@ -48,6 +49,7 @@ export const PieceGrid = ({ pieces, footer }: PieceGridProps): ReactElement => {
         contentContainerStyle={styles.content}
       >
         <Sortable.Grid
+          key={gridKey}
           data={renderedPieces}
           columns={columnCount}
           rowGap={SPACING.md}
@@ -58,7 +60,7 @@ export const PieceGrid = ({ pieces, footer }: PieceGridProps): ReactElement => {
           onDragStart={() => playHaptic("impact")}
           onOrderChange={() => playHaptic("selection")}
           onDragEnd={({ key, fromIndex, toIndex }) =>
-            toIndex !== fromIndex && movePiece(key, toIndex)
+            toIndex !== fromIndex && movePieceToIndex(key, toIndex)
           }
           renderItem={({ item: piece, index }) => (
             <PieceTile
@@ -67,7 +69,7 @@ export const PieceGrid = ({ pieces, footer }: PieceGridProps): ReactElement => {
               pieceCount={pieces.length}
               today={today}
               onPress={() => setViewerIndex(index)}
-              onMove={(toIndex) => movePiece(piece.id, toIndex)}
+              onMove={(toIndex) => movePieceToIndex(piece.id, toIndex)}
             />
           )}
         />

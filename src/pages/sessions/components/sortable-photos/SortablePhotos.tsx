@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
-import { buildMove, type ItemMove } from "@/domain/ordering/order-keys";
+import { buildMove } from "@/domain/ordering/order-keys";
 import type { LocalPhoto } from "@/domain/records/photo";
 import { moveSessionPhoto } from "@/lib/database/repositories/photo-repository";
 import { playHaptic } from "@/lib/haptics/play-haptic";
-import { useLocalMutation } from "@/lib/queries/local-mutation";
+import { useGridMove } from "@/shared/hooks/useGridMove";
 import { MIN_TOUCH_TARGET, SPACING } from "@/theme/layout.constant";
 import type { PhotosAddedHandler } from "../../hooks/useAddPhotos";
 import { AddPhotoButton } from "../add-photo-button/AddPhotoButton";
@@ -37,9 +37,7 @@ export const SortablePhotos = ({
   onPhotosAdded,
 }: SortablePhotosProps): ReactElement => {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-  const { mutate: writeMove } = useLocalMutation((db, move: ItemMove) =>
-    moveSessionPhoto(db, sessionId, move),
-  );
+  const { gridKey, writeMove } = useGridMove((db, move) => moveSessionPhoto(db, sessionId, move));
   const addButtonProps = { sessionId, photoCount: photos.length, onPhotosAdded };
   const isLastRowFull = photos.length % COLUMN_COUNT === 0;
 
@@ -71,6 +69,7 @@ export const SortablePhotos = ({
   return (
     <>
       <Sortable.Grid<GridItem>
+        key={gridKey}
         customHandle
         data={isLastRowFull ? photos : [...photos, ADD_BUTTON_KEY]}
         renderItem={renderItem}
