@@ -20,9 +20,17 @@ export const useAddPhotos = (
   const { t } = useTranslation();
   const storage = usePhotoStorage();
   const setImportStatus = useSetImportStatus();
+
+  const reportPickerFailure = (): PickedImage[] => {
+    showToast({ message: t("photos.add.pickerFailed") });
+    return [];
+  };
+
   const { mutate } = useMutation({
     mutationFn: async (openPicker: OpenPicker) => {
-      const selection = await requestSelection(storage.store, sessionId, openPicker);
+      const selection = await requestSelection(storage.store, sessionId, () =>
+        openPicker().catch(reportPickerFailure),
+      );
       return importPhotos(storage, selection, setImportStatus);
     },
     onSuccess: (addedImages) => {
@@ -30,7 +38,7 @@ export const useAddPhotos = (
         onPhotosAdded?.(addedImages.map(({ capturedAt }) => capturedAt));
       }
     },
-    onError: () => showToast({ message: t("photos.add.pickerFailed") }),
+    meta: { isLocalWrite: true },
   });
   return mutate;
 };

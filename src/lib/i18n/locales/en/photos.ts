@@ -23,11 +23,12 @@ export const photos = {
     progress_one: "Adding",
     progress_other: "Adding {{number}} of {{count}}",
     sessionFull: "A session holds up to {{maxCount}} photos. Delete one to make room.",
-    pickerFailed: "Your phone could not hand over the photo. Please try again.",
+    pickerFailed:
+      "Your phone could not hand over the photo. Check that it has free space, and try again.",
     failureTitle_one: "1 photo was not added",
     failureTitle_other: "{{count}} photos were not added",
     failures: {
-      unreadable: "{{name}} could not be opened as a picture.",
+      unreadable: "{{name}} could not be opened as a picture, or your phone is full.",
       storage: "{{name}} could not be saved. Your phone may be full.",
     },
     unnamedImage: "Photo {{number}}",

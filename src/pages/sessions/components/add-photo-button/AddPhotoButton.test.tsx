@@ -42,7 +42,9 @@ describe("adding", () => {
 
     await addFromLibrary(device, [{}, { bytes: NOT_AN_IMAGE, fileName: "scan.heic" }, {}]);
 
-    expect(screen.getByText("scan.heic could not be opened as a picture.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("scan.heic could not be opened as a picture, or your phone is full."),
+    ).toBeOnTheScreen();
     expect(await listPhotos(device)).toHaveLength(2);
   });
 
