@@ -23,7 +23,10 @@ const cacheEntitlement = (account: Account, entitlement: Entitlement): Promise<v
 
 /** If the server cannot be reached, the next `refreshEntitlement` submits the receipt again. */
 export const redeemReceipt = async (account: Account, receipt: string): Promise<Entitlement> => {
-  await account.store.write((db) => writeDeviceValue(db, OWNS_STORE_RECEIPT, true));
+  // A paid receipt has to reach the server from a full phone too.
+  await account.store
+    .write((db) => writeDeviceValue(db, OWNS_STORE_RECEIPT, true))
+    .catch((error: unknown) => console.warn("storing OWNS_STORE_RECEIPT failed", error));
   const { data: entitlement } = await submitReceipt({ client: account.api, body: { receipt } });
   await cacheEntitlement(account, entitlement);
   return entitlement;
