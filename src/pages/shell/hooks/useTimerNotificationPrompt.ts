@@ -22,7 +22,9 @@ export const useTimerNotificationPrompt = (): void => {
 
   const { mutate: recordPrompt } = useLocalMutation(async (db) => {
     const isFirstPrompt = !(await readDeviceValue(db, HAS_PROMPTED));
-    await writeDeviceValue(db, HAS_PROMPTED, true);
+    if (isFirstPrompt) {
+      await writeDeviceValue(db, HAS_PROMPTED, true);
+    }
     return isFirstPrompt;
   });
 
