@@ -1,6 +1,6 @@
 import type { Services } from "@/lib/services/services.types";
 import { createApiClient } from "./api-client";
-import { pullChanges, signOut, uploadPhoto } from "./generated/sdk.gen";
+import { downloadPhoto, pullChanges, signOut, uploadPhoto } from "./generated/sdk.gen";
 
 const createSignedInClient = (fetch: Services["fetch"]) => {
   const onUnauthorized = jest.fn();
@@ -72,6 +72,23 @@ it("throws a NetworkError when the connection fails", async () => {
     message: "GET /sync failed",
     isTimeout: false,
   });
+});
+
+it("throws a NetworkError for a photo that is shorter than its Content-Length", async () => {
+  const headers = { "Content-Type": "image/jpeg", "Content-Length": "4" };
+  const { client } = createSignedInClient(async () => new Response(new Uint8Array(3), { headers }));
+
+  await expect(downloadPhoto({ client, path: { photoId: "p" } })).rejects.toMatchObject({
+    name: "NetworkError",
+    cause: { message: "byteLength 3 is less than Content-Length 4" },
+  });
+});
+
+it.each(["", '{"cursor":'])("throws a NetworkError for the truncated JSON %p", async (body) => {
+  const headers = { "Content-Type": "application/json; charset=utf-8" };
+  const { client } = createSignedInClient(async () => new Response(body, { headers }));
+
+  await expect(pullChanges({ client })).rejects.toMatchObject({ name: "NetworkError" });
 });
 
 it.each([
