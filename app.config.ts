@@ -127,7 +127,8 @@ const assertProductionApiUrl = (apiUrl = ""): void => {
 };
 
 export default (): ExpoConfig => {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  // Xcode and Gradle embed this config without NODE_ENV, so they read .env but not .env.production.
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, "");
   if (process.env.NODE_ENV === "production") {
     assertProductionApiUrl(apiUrl);
   }

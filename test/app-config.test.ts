@@ -23,6 +23,12 @@ describe("app config", () => {
     expect(createAppConfig().extra).toEqual({ apiUrl: "https://api.pochade.test" });
   });
 
+  it("removes a trailing slash from the URL", () => {
+    setEnvironment("production", "https://api.pochade.test/");
+
+    expect(createAppConfig().extra).toEqual({ apiUrl: "https://api.pochade.test" });
+  });
+
   it("accepts a development build without EXPO_PUBLIC_API_URL", () => {
     setEnvironment("development");
 
