@@ -2,6 +2,7 @@ import "expo-sqlite/localStorage/install";
 import { DEV_API_URL, resolveApiUrl } from "@dev/api-url";
 import { combineConnectivity } from "@dev/combine-connectivity";
 import { createStandIns, persistState } from "@dev/stand-ins";
+import { focusManager } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { createStore } from "zustand/vanilla";
 import { createDeviceServices } from "@/device/device-services";
@@ -20,6 +21,8 @@ export const overrideStore = createStore(() => ({
   isPermissionSimulated: false,
 }));
 persistState("standIns.overrides", overrideStore);
+// Makes the app reread each permission from the new source.
+overrideStore.subscribe(() => focusManager.onFocus());
 
 const selectLocation = (): LocationService =>
   overrideStore.getState().isLocationSimulated ? standIns.location : deviceServices.location;
