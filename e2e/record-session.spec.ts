@@ -2,13 +2,9 @@ import { readLatestCode } from "@dev/inbox";
 import { expect, type Page, test } from "@playwright/test";
 import { createUniqueEmail } from "./support/accounts";
 import { API_BASE_URL } from "./support/addresses";
+import { clickButton, recordSessionWithPhoto } from "./support/steps";
 
-const JPEG_PATH = "dev/demo/art/harbour-oil.jpg";
 const JPEG_WIDTH_PX = 1280;
-const SESSION_DURATION_MS = 25 * 60 * 1000;
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 const signInWithCode = async (page: Page, email: string) => {
   await page.goto("/");
@@ -28,21 +24,6 @@ const completeOnboarding = async (page: Page) => {
   await clickButton(page, "Continue");
   await clickButton(page, "Not now");
   await page.getByText("No sessions yet – start your first one").waitFor();
-};
-
-const recordSessionWithPhoto = async (page: Page) => {
-  await clickButton(page, "Start session");
-  await clickButton(page, "Add photo");
-  const fileChooser = page.waitForEvent("filechooser");
-  await clickButton(page, /Choose from library/);
-  await (await fileChooser).setFiles(JPEG_PATH);
-  await page.getByText("1 of 3").last().waitFor();
-  await page.clock.setSystemTime(Date.now() + SESSION_DURATION_MS);
-  await clickButton(page, "End session");
-  await page.getByLabel("Title").fill("Low tide");
-  await clickButton(page, "Save session");
-  await page.getByText("Session saved").waitFor();
-  await clickButton(page, "Done");
 };
 
 const openSession = (page: Page) => clickButton(page, /^Low tide/);

@@ -10,10 +10,10 @@ const findChromium = (): string => {
   return executablePath;
 };
 
-export const getLaunchOptions = (): LaunchOptions => ({
+export const getLaunchOptions = (extraArguments: string[] = []): LaunchOptions => ({
   executablePath: findChromium(),
   // The map needs WebGL, which a machine without a GPU renders in software.
-  args: ["--enable-unsafe-swiftshader"],
+  args: ["--enable-unsafe-swiftshader", ...extraArguments],
 });
 
 export const PHONE_CONTEXT = {

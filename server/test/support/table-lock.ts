@@ -1,7 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { TEST_TIMEOUT_MS } from './timeout.js';
 
-type TableLock = {
+const POLL_INTERVAL_MS = 50;
+
+export type TableLock = {
   /** Resolves when another connection is waiting to write to the table. */
   waitForBlockedWrite: () => Promise<void>;
   /** Terminates every other connection to the database, and resolves when they have closed. */
@@ -23,7 +26,9 @@ export const lockTable = async (databaseUrl: string, tableName: string): Promise
 
   return {
     waitForBlockedWrite: async () => {
-      await vi.waitUntil(hasBlockedWrite, TEST_TIMEOUT_MS);
+      while (!(await hasBlockedWrite())) {
+        await setTimeout(POLL_INTERVAL_MS);
+      }
     },
     terminateOtherConnections: async () => {
       await client.query(`SELECT pg_terminate_backend(pid, ${TEST_TIMEOUT_MS}) FROM pg_stat_activity
