@@ -52,7 +52,13 @@ export const Button = ({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], { minHeight: MIN_HEIGHTS[size] }, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        { minHeight: MIN_HEIGHTS[size] },
+        isLoading && styles.loading,
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isLoading && (
@@ -83,5 +89,6 @@ const createStyles = (colors: Colors) =>
       borderWidth: BORDER_WIDTH,
     },
     danger: { backgroundColor: colors.error },
+    loading: { opacity: 0.85 },
     label: { flexShrink: 1 },
   });
