@@ -1,4 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
+import { Dimensions } from "react-native";
+
+// React Native's mock has a fontScale of 2, which would select the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } });
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
