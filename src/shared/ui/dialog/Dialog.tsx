@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Overlay } from "@/shared/ui/overlay/Overlay";
 import { Text } from "@/shared/ui/text/Text";
+import { hideToast } from "@/shared/ui/toast-host/toast-store";
 import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { RADIUS, SPACING } from "@/theme/layout.constant";
@@ -14,6 +15,8 @@ type DialogProps = { title: string; onClose: () => void; children: ReactNode };
 export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // On a short screen, an earlier toast would cover the dialog's buttons.
+  useEffect(() => hideToast(), []);
 
   return (
     <Overlay accessibilityLabel={title} onDismiss={onClose}>

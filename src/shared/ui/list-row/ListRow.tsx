@@ -43,7 +43,13 @@ export const ListRow = ({
         )}
       </View>
       {value !== undefined && !isLargeText && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.value}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          align="right"
+          style={styles.value}
+        >
           {value}
         </Text>
       )}
