@@ -18,6 +18,14 @@ const requestCode = async (typedEmail: string) => {
   return device;
 };
 
+const enterWrongCode = async () => {
+  const { api } = await requestCode(TEST_EMAIL);
+  const validCode = api.getLatestCode(TEST_EMAIL);
+  const wrongCode = validCode === "000000" ? "111111" : "000000";
+  await fillField("6-digit code", wrongCode);
+  return { validCode, wrongCode };
+};
+
 it("opens onboarding for a new account", async () => {
   const device = createSignedOutDevice();
   await launchApp(device);
@@ -60,12 +68,25 @@ it("accepts a pasted code that contains a space", async () => {
 });
 
 it("rejects a wrong code", async () => {
-  const { api } = await requestCode(TEST_EMAIL);
-  const wrongCode = api.getLatestCode(TEST_EMAIL) === "000000" ? "111111" : "000000";
-
-  await fillField("6-digit code", wrongCode);
+  await enterWrongCode();
 
   expect(await screen.findByText("Code invalid or expired")).toBeOnTheScreen();
+});
+
+it("accepts a code pasted after a wrong one", async () => {
+  const { validCode, wrongCode } = await enterWrongCode();
+
+  await fillField("6-digit code", wrongCode + validCode);
+
+  expect(await screen.findByText("Step 1 of 4")).toBeOnTheScreen();
+});
+
+it("starts a new code with a digit typed after a wrong one", async () => {
+  const { wrongCode } = await enterWrongCode();
+
+  await fillField("6-digit code", `${wrongCode}7`);
+
+  expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("7");
 });
 
 it("sends a new code after the countdown", async () => {

@@ -10,6 +10,13 @@ import { getSurfaceStyle } from "@/theme/surface-style";
 
 export const CODE_LENGTH = 6;
 
+/** Digits that overflow `previousCode` start a new code, so a rejected one need not be deleted. */
+const parseCode = (text: string, previousCode: string): string => {
+  const digits = text.replace(/\D/g, "");
+  const startIndex = digits.length > CODE_LENGTH ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + CODE_LENGTH);
+};
+
 type CodeInputProps = { code: string; onChange: (code: string) => void; isInvalid: boolean };
 
 /** One transparent input lies over the boxes, so paste and the system's code autofill work. */
@@ -40,7 +47,7 @@ export const CodeInput = ({ code, onChange, isInvalid }: CodeInputProps): ReactE
         autoComplete="one-time-code"
         inputMode="numeric"
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseCode(text, code))}
         style={styles.input}
       />
     </View>
