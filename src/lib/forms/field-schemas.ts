@@ -3,7 +3,7 @@ import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/records/profile";
 import { i18n } from "@/lib/i18n/i18n";
 
 const MAX_EMAIL_LENGTH = 254;
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
 const getTooLongMessage = (maxLength: number): string =>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { getAuthErrorMessage } from "@/lib/auth/auth-error-message";
 import { useAuthApi } from "@/lib/auth/useAuthApi";
-import { emailSchema, newPasswordSchema } from "@/lib/forms/field-schemas";
+import { emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from "@/lib/forms/field-schemas";
 import { OfflineBanner } from "@/shared/components/offline-banner/OfflineBanner";
 import { PasswordField } from "@/shared/components/password-field/PasswordField";
 import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
@@ -70,6 +70,7 @@ export const NewPasswordScreen = ({
           control={control}
           name="newPassword"
           label={t("auth.newPassword.label")}
+          placeholder={t("auth.newPassword.placeholder", { minLength: MIN_PASSWORD_LENGTH })}
           autoComplete="new-password"
           onSubmitEditing={() => sendCode()}
         />

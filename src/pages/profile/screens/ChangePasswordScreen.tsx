@@ -7,7 +7,7 @@ import { useAccount } from "@/lib/account/AccountContext";
 import { useAuthState } from "@/lib/auth/AuthStateProvider";
 import { getAuthErrorMessage } from "@/lib/auth/auth-error-message";
 import { useAuthApi } from "@/lib/auth/useAuthApi";
-import { newPasswordSchema } from "@/lib/forms/field-schemas";
+import { MIN_PASSWORD_LENGTH, newPasswordSchema } from "@/lib/forms/field-schemas";
 import { CodeForm } from "@/shared/components/code-form/CodeForm";
 import { OfflineBanner } from "@/shared/components/offline-banner/OfflineBanner";
 import { PasswordField } from "@/shared/components/password-field/PasswordField";
@@ -59,6 +59,7 @@ export const ChangePasswordScreen = (): ReactElement => {
               control={control}
               name="newPassword"
               label={t("auth.newPassword.label")}
+              placeholder={t("auth.newPassword.placeholder", { minLength: MIN_PASSWORD_LENGTH })}
               autoComplete="new-password"
               onSubmitEditing={() => sendCode()}
             />

@@ -42,6 +42,7 @@ export const auth = {
     titles: { reset: "Reset your password", signUp: "Create your account" },
     message: "Choose a password. We will e-mail you a code to confirm that it is you.",
     label: "New password",
+    placeholder: "{{minLength}}+ characters",
     tooShort: "Use at least {{minLength}} characters",
   },
   errors: {
