@@ -2,7 +2,9 @@ import { buildSpot } from "@test/builders/records";
 import { advanceTime, pressButton, renderApp } from "@test/render-app";
 import { signInWithCode } from "@test/sign-in";
 import { TEST_EMAIL } from "@test/test-device";
+import { renderWithUnreadableTable } from "@test/unreadable-table";
 import { act, screen } from "@testing-library/react-native";
+import { goals as goalsTable } from "@/lib/database/schema/goals";
 
 const OTHER_EMAIL = "tomas@example.com";
 
@@ -59,4 +61,12 @@ it("does not show the profile to another account", async () => {
   await signInWithCode(device, OTHER_EMAIL);
 
   expect(await screen.findByLabelText("Your name")).toHaveDisplayValue("");
+});
+
+it("warns when the unsynced records cannot be counted", async () => {
+  await renderWithUnreadableTable("/profile", goalsTable);
+
+  await pressButton("Sign out");
+
+  expect(screen.getByText(/^Pochade could not check your backup/)).toBeOnTheScreen();
 });

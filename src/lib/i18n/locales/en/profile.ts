@@ -93,6 +93,8 @@ export const profile = {
     label: "Sign out",
     title: "Sign out?",
     backedUpMessage: "Your saved work is backed up. Sign in again at any time to carry on.",
+    uncheckedMessage:
+      "Pochade could not check your backup. Your work stays on this phone until you sign in to this account again.",
     unsyncedMessage_one:
       "{{count}} item has not been backed up. It stays on this phone until you sign in to this account again.",
     unsyncedMessage_other:
