@@ -1,9 +1,11 @@
 import { buildDraft, buildSession } from "@test/builders/records";
 import { pressButton, pressControl, renderApp } from "@test/render-app";
 import type { SignedInDevice } from "@test/test-device";
+import { renderWithUnreadableTable } from "@test/unreadable-table";
 import { screen } from "@testing-library/react-native";
 import times from "lodash/times";
 import { findDraft } from "@/lib/database/repositories/session-draft-repository";
+import { sessions as sessionsTable } from "@/lib/database/schema/sessions";
 
 const readTimerDraft = ({ store }: SignedInDevice) => store.read((db) => findDraft(db, "timer"));
 
@@ -86,4 +88,11 @@ it("starts nothing when the paywall is closed without a purchase", async () => {
   await pressButton("Close");
 
   expect(await readTimerDraft(device)).toBeNull();
+});
+
+it("shows no completion count when the sessions cannot be read", async () => {
+  await renderWithUnreadableTable("/challenges", sessionsTable);
+
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  expect(screen.queryAllByText(/^0 of /)).toHaveLength(0);
 });

@@ -33,6 +33,7 @@ export const ChallengesScreen = ({ routeFundamental }: ChallengesScreenProps): R
     setFundamental(routeFundamental);
   }
   const historyQuery = usePracticeHistoryQuery();
+  const hasHistory = historyQuery.data !== undefined;
   const completionCounts = countBy(historyQuery.data, "challengeId");
   const challenges = listChallenges(fundamental);
 
@@ -46,7 +47,11 @@ export const ChallengesScreen = ({ routeFundamental }: ChallengesScreenProps): R
   return (
     <Screen>
       <TabHeader
-        overline={t("challenges.completedCount", countCompleted(CHALLENGES))}
+        overline={
+          hasHistory
+            ? t("challenges.completedCount", countCompleted(CHALLENGES))
+            : t("challenges.totalCount", { total: CHALLENGES.length })
+        }
         title={t("challenges.title")}
       />
       <ScreenScroll>
@@ -56,7 +61,7 @@ export const ChallengesScreen = ({ routeFundamental }: ChallengesScreenProps): R
         />
         <Section
           title={t(`challenges.fundamentals.${fundamental}.name`)}
-          detail={t("challenges.fraction", countCompleted(challenges))}
+          detail={hasHistory ? t("challenges.fraction", countCompleted(challenges)) : undefined}
         >
           <Text variant="caption" color="textSecondary">
             {t(`challenges.fundamentals.${fundamental}.description`)}

@@ -2,8 +2,10 @@ import { buildSessionsOn } from "@test/builders/practice";
 import { buildGoal, buildSession } from "@test/builders/records";
 import { advanceTime, fillField, pressButton, relaunchApp, renderApp } from "@test/render-app";
 import { TEST_EMAIL } from "@test/test-device";
+import { renderWithUnreadableTable } from "@test/unreadable-table";
 import { screen } from "@testing-library/react-native";
 import times from "lodash/times";
+import { goals as goalsTable } from "@/lib/database/schema/goals";
 
 const GOAL_LIMIT_LABEL = /^Needs Premium: Active goals/;
 
@@ -139,4 +141,10 @@ describe("after Premium expires with three goals", () => {
 
     expect(screen.getByLabelText(GOAL_LIMIT_LABEL)).toBeOnTheScreen();
   });
+});
+
+it("disables adding a goal when the goals cannot be read", async () => {
+  await renderWithUnreadableTable("/goals", goalsTable);
+
+  expect(screen.getByRole("button", { name: "Add a goal" })).toBeDisabled();
 });

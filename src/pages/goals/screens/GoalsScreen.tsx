@@ -40,7 +40,12 @@ export const GoalsScreen = (): ReactElement => {
   return (
     <Screen>
       <ScreenHeader title={t("goals.title")}>
-        <IconButton icon={Plus} accessibilityLabel={t("goals.add")} onPress={addGoal} />
+        <IconButton
+          icon={Plus}
+          accessibilityLabel={t("goals.add")}
+          isDisabled={goalsQuery.isError}
+          onPress={addGoal}
+        />
       </ScreenHeader>
       <ScreenScroll contentContainerStyle={styles.content}>
         <QueryContent query={goalsQuery} skeleton={<GoalListSkeleton />}>

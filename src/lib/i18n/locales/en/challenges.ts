@@ -8,6 +8,7 @@ import { valueChallenges } from "./challenge-catalogue/value";
 
 export const challenges = {
   title: "Challenges",
+  totalCount: "{{total}} to choose from",
   completedCount: "{{completedCount}} of {{total}} completed",
   fraction: "{{completedCount}} of {{total}}",
   completed_one: "Completed",
