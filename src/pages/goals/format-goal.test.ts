@@ -11,6 +11,11 @@ const PACE_CASES: [string, Partial<Goal>, LocalDate][] = [
     { type: "minutesPerWeek", target: 75, targetUnit: "minutes" },
     "2027-06-12",
   ],
+  [
+    "2,400 min to go · about 1,200 a day",
+    { type: "minutesPerWeek", target: 40, targetUnit: "hours" },
+    "2027-06-12",
+  ],
   ["3 sessions to go · one every 2 days", { target: 3 }, "2027-06-07"],
   ["2 sessions to go · one a day", { target: 2 }, "2027-06-12"],
   ["3 sessions to go · about 2 a day", { target: 3 }, "2027-06-12"],

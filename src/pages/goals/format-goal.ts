@@ -14,6 +14,6 @@ export const formatGoalPace = (type: GoalType, pace: GoalPace): string => {
     return i18n.t("goals.remaining", { amount });
   }
   return type === "minutesPerWeek" || dailyAmount > 1
-    ? i18n.t("goals.dailyPace", { amount, dailyAmount })
+    ? i18n.t("goals.dailyPace", { amount, dailyAmount: formatNumber(dailyAmount) })
     : i18n.t("goals.intervalPace", { amount, count: intervalDayCount });
 };
