@@ -7,6 +7,7 @@ import { usePlan } from "@/lib/billing/usePlan";
 import { formatPrice } from "@/lib/i18n/format-number";
 import { OfflineBanner } from "@/shared/components/offline-banner/OfflineBanner";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import { Banner } from "@/shared/ui/banner/Banner";
 import { Button } from "@/shared/ui/button/Button";
 import { FieldError } from "@/shared/ui/field-error/FieldError";
@@ -28,6 +29,7 @@ export const PaywallScreen = ({
   blockingFeature?: PremiumFeature;
 }): ReactElement => {
   const { t } = useTranslation();
+  const { isShort } = useWindowClass();
   const isOnline = useIsOnline();
   const isPremium = usePlan() === "premium";
   const { data: plans } = usePlansQuery();
@@ -36,6 +38,17 @@ export const PaywallScreen = ({
   const selectedPlan = plans?.find(({ id }) => id === chosenPlanId) ?? plans?.[0];
 
   useEffect(() => signalPaywallClose, []);
+
+  const planSection = isPremium ? (
+    <Banner
+      icon={Gem}
+      tone="success"
+      title={t("billing.active.title")}
+      message={t("billing.active.message")}
+    />
+  ) : (
+    <PlanPicker selectedPlanId={selectedPlan?.id} onSelect={setChosenPlanId} />
+  );
 
   return (
     <Screen>
@@ -46,17 +59,9 @@ export const PaywallScreen = ({
         <Text role="heading" variant="title">
           {t("billing.title")}
         </Text>
+        {isShort && planSection}
         <PlanComparison blockingFeature={blockingFeature} />
-        {isPremium ? (
-          <Banner
-            icon={Gem}
-            tone="success"
-            title={t("billing.active.title")}
-            message={t("billing.active.message")}
-          />
-        ) : (
-          <PlanPicker selectedPlanId={selectedPlan?.id} onSelect={setChosenPlanId} />
-        )}
+        {!isShort && planSection}
       </ScreenScroll>
       {!isPremium && selectedPlan !== undefined && (
         <ScreenFooter>

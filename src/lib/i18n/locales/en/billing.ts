@@ -33,7 +33,10 @@ export const billing = {
   restore: "Restore purchases",
   welcome: "Welcome to Premium",
   offlineMessage: "Buying or restoring Premium needs the internet.",
-  active: { title: "You have Premium", message: "Everything above is yours. Thank you." },
+  active: {
+    title: "You have Premium",
+    message: "Thank you. To change or cancel your plan, go to your phone's store.",
+  },
   noPlans: {
     title: "Premium is not on sale yet",
     message: "Everything in the Free column is yours to keep using.",

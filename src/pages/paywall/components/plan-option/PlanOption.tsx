@@ -1,7 +1,7 @@
 import { monthsInYear } from "date-fns/constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatPrice } from "@/lib/i18n/format-number";
 import type { BillingPlan } from "@/lib/services/billing.types";
 import { Text } from "@/shared/ui/text/Text";
@@ -10,6 +10,9 @@ import type { Colors } from "@/theme/colors.constant";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SPACING } from "@/theme/layout.constant";
 import { getSelectedStyle, getSurfaceStyle } from "@/theme/surface-style";
+
+// Two cards fit a 320-point screen at the default text size.
+const MIN_CARD_WIDTH = 136;
 
 type PlanOptionProps = {
   plan: BillingPlan;
@@ -27,6 +30,7 @@ export const PlanOption = ({
 }: PlanOptionProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const isYearly = plan.period === "year";
   const pricePerMonth = isYearly ? plan.price / monthsInYear : plan.price;
   const savingPercent = monthlyPlan ? Math.floor(100 * (1 - pricePerMonth / monthlyPlan.price)) : 0;
@@ -36,7 +40,11 @@ export const PlanOption = ({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={[
+        styles.card,
+        { flexBasis: MIN_CARD_WIDTH * fontScale },
+        isSelected && styles.selectedCard,
+      ]}
     >
       <View style={styles.titleRow}>
         <Text variant="label">{t(`billing.periods.${plan.period}`)}</Text>
@@ -58,7 +66,7 @@ export const PlanOption = ({
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    card: { ...getSurfaceStyle(colors), flexGrow: 1, flexBasis: 150, padding: SPACING.md },
+    card: { ...getSurfaceStyle(colors), flexGrow: 1, maxWidth: "100%", padding: SPACING.md },
     selectedCard: getSelectedStyle(colors),
     titleRow: {
       flexDirection: "row",
