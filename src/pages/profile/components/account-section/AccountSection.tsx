@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import Cloud from "lucide-react-native/icons/cloud";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import Download from "lucide-react-native/icons/download";
 import Info from "lucide-react-native/icons/info";
@@ -26,7 +27,7 @@ export const AccountSection = (): ReactElement => {
       <ListGroup>
         <SubscriptionRow />
         <LinkRow
-          icon={CloudCheck}
+          icon={backupStatus?.state === "backedUp" ? CloudCheck : Cloud}
           label={t("profile.backup")}
           value={backupStatus && t(`backup.states.${backupStatus.state}`)}
           onPress={() => router.navigate("/backup")}

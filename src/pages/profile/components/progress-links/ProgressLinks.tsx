@@ -6,9 +6,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/shared/ui/icon/Icon";
+import { LinkRow } from "@/shared/ui/link-row/LinkRow";
+import { ListGroup } from "@/shared/ui/list-group/ListGroup";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { Colors } from "@/theme/colors.constant";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SPACING } from "@/theme/layout.constant";
 import { getSurfaceStyle } from "@/theme/surface-style";
@@ -22,11 +25,31 @@ const LINKS = [
 export const ProgressLinks = (): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+
+  if (isLargeText) {
+    return (
+      <ListGroup>
+        {LINKS.map(({ name, icon }) => (
+          <LinkRow
+            key={name}
+            icon={icon}
+            label={t(`profile.links.${name}`)}
+            onPress={() => router.navigate(`/${name}`)}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
 
   return (
     <View style={styles.row}>
       {LINKS.map(({ name, icon }) => (
-        <Touchable key={name} onPress={() => router.navigate(`/${name}`)} style={styles.tile}>
+        <Touchable
+          key={name}
+          onPress={() => router.navigate(`/${name}`)}
+          style={[styles.tile, name === "achievements" ? styles.longestTile : styles.flexibleTile]}
+        >
           <Icon icon={icon} size={22} color="accent" />
           <Text variant="captionLabel" numberOfLines={1} adjustsFontSizeToFit>
             {t(`profile.links.${name}`)}
@@ -39,13 +62,14 @@ export const ProgressLinks = (): ReactElement => {
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+    row: { flexDirection: "row", gap: SPACING.sm },
     tile: {
       ...getSurfaceStyle(colors),
-      flexGrow: 1,
-      flexBasis: 110,
       gap: SPACING.sm,
       paddingVertical: SPACING.md,
       paddingHorizontal: 10,
     },
+    // A third of the row, or the width of its label on a narrow screen.
+    longestTile: { minWidth: "32%" },
+    flexibleTile: { flex: 1 },
   });

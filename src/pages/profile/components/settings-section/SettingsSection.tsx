@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import capitalize from "lodash/capitalize";
 import Brush from "lucide-react-native/icons/brush";
 import Ruler from "lucide-react-native/icons/ruler";
 import SunMoon from "lucide-react-native/icons/sun-moon";
@@ -12,6 +11,7 @@ import { LinkRow } from "@/shared/ui/link-row/LinkRow";
 import { ListGroup } from "@/shared/ui/list-group/ListGroup";
 import { OptionRow } from "@/shared/ui/option-row/OptionRow";
 import { Section } from "@/shared/ui/section/Section";
+import { formatMediaSummary } from "../../format-media";
 import { useSetColorSchemeMutation } from "../../hooks/useSetColorSchemeMutation";
 import { ReminderRow } from "../reminder-row/ReminderRow";
 
@@ -22,9 +22,6 @@ export const SettingsSection = (): ReactElement => {
   const { profile, preferredColorScheme } = useUserSettings();
   const { mutate: updateProfile } = useUpdateProfileMutation();
   const { mutate: setColorScheme } = useSetColorSchemeMutation();
-  const mediaSummary = capitalize(
-    profile.media.map((medium) => t(`common.media.${medium}`)).join(", "),
-  );
 
   return (
     <Section title={t("profile.sections.settings")}>
@@ -32,7 +29,7 @@ export const SettingsSection = (): ReactElement => {
         <LinkRow
           icon={Brush}
           label={t("profile.edit.media")}
-          value={mediaSummary || t("profile.edit.noMedia")}
+          value={formatMediaSummary(profile.media)}
           onPress={() => router.navigate("/settings/profile")}
         />
         <ReminderRow />
