@@ -9,6 +9,7 @@ import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { Colors } from "@/theme/colors.constant";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SPACING } from "@/theme/layout.constant";
 import { getSelectedStyle, getSurfaceStyle } from "@/theme/surface-style";
@@ -18,6 +19,7 @@ type MediaPickerProps = { selectedMedia: Medium[]; onChange: (media: Medium[]) =
 export const MediaPicker = ({ selectedMedia, onChange }: MediaPickerProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.grid}>
@@ -29,12 +31,16 @@ export const MediaPicker = ({ selectedMedia, onChange }: MediaPickerProps): Reac
             role="checkbox"
             aria-checked={isSelected}
             onPress={() => onChange(xor(selectedMedia, [medium]))}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              isLargeText && styles.halfWidthTile,
+              isSelected && styles.selectedTile,
+            ]}
           >
             <View aria-hidden style={styles.mark}>
               <MediumMark medium={medium} />
             </View>
-            <Text variant="captionLabel" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="captionLabel" align="center" numberOfLines={1} adjustsFontSizeToFit>
               {t(`common.media.${medium}`)}
             </Text>
             {isSelected && (
@@ -58,9 +64,9 @@ const createStyles = (colors: Colors) =>
       flexGrow: 1,
       gap: SPACING.md,
       paddingVertical: SPACING.md,
-      paddingLeft: SPACING.sm,
     },
+    halfWidthTile: { flexBasis: "45%", maxWidth: "49%" },
     selectedTile: getSelectedStyle(colors),
-    mark: { height: 68, marginRight: SPACING.sm },
+    mark: { height: 68, marginHorizontal: SPACING.sm },
     checkIcon: { position: "absolute", top: 6, right: 6 },
   });

@@ -14,5 +14,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Achievement } from "@/domain/achievements/achievement-catalogue";
 import type { Timestamp } from "@/domain/records/synced-record";
 import { getLocalDate } from "@/domain/time/local-date";
@@ -11,15 +11,14 @@ import { Button } from "@/shared/ui/button/Button";
 import { Sheet } from "@/shared/ui/sheet/Sheet";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
-
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 
 type EarnedTileProps = { achievement: Achievement; earnedAt: Timestamp };
 
 export const EarnedTile = ({ achievement, earnedAt }: EarnedTileProps): ReactElement => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t(`achievements.titles.${achievement.id}`);
   const condition = formatAchievementCondition(achievement);
@@ -31,7 +30,7 @@ export const EarnedTile = ({ achievement, earnedAt }: EarnedTileProps): ReactEle
       <Touchable
         aria-label={t("achievements.earnedLabel", { title, condition })}
         onPress={() => setIsSheetOpen(true)}
-        style={[styles.tile, { width: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? "50%" : "33.33%" }]}
+        style={[styles.tile, { width: isLargeText ? "50%" : "33.33%" }]}
       >
         <AchievementBadge achievement={achievement} size={76} />
         <Text variant="captionLabel" align="center" style={styles.title}>

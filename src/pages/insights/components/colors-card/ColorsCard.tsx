@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import type { ColorUsage } from "@/domain/palette/hue-bucket";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import { Text } from "@/shared/ui/text/Text";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
 import { InsightCard } from "../insight-card/InsightCard";
 
@@ -14,6 +16,8 @@ const CHART_HEIGHT = 56;
 export const ColorsCard = ({ usages }: { usages: ColorUsage[] }): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { isNarrow } = useWindowClass();
+  const isLargeText = useIsLargeText();
   const [topUsage, secondUsage] = usages;
 
   if (topUsage === undefined) {
@@ -62,7 +66,15 @@ export const ColorsCard = ({ usages }: { usages: ColorUsage[] }): ReactElement =
         </Svg>
         <View style={styles.legend}>
           {segments.map(({ name, meanColor, percentage }) => (
-            <View key={name} style={[styles.legendItem, { borderLeftColor: meanColor }]}>
+            <View
+              key={name}
+              style={[
+                styles.legendItem,
+                isNarrow && styles.thirdWidthItem,
+                isLargeText && styles.halfWidthItem,
+                { borderLeftColor: meanColor },
+              ]}
+            >
               <Text variant="footnote">{name}</Text>
               <Text variant="metadata" color="textSecondary">
                 {percentage}
@@ -77,6 +89,8 @@ export const ColorsCard = ({ usages }: { usages: ColorUsage[] }): ReactElement =
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.sm },
-  legend: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm, columnGap: 2 },
+  legend: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
   legendItem: { flexGrow: 1, borderLeftWidth: 6, paddingLeft: 5 },
+  thirdWidthItem: { flexGrow: 0, minWidth: "33%" },
+  halfWidthItem: { flexGrow: 0, minWidth: "50%" },
 });

@@ -11,11 +11,13 @@ import { usePlan } from "@/lib/billing/usePlan";
 import { usePremiumGate } from "@/shared/hooks/usePremiumGate";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { ChipGroup } from "@/shared/ui/chip-group/ChipGroup";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 
 type RangePickerProps = { selectedRange: InsightRange; onSelect: (range: InsightRange) => void };
 
 export const RangePicker = ({ selectedRange, onSelect }: RangePickerProps): ReactElement => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const plan = usePlan();
   const { requirePremium } = usePremiumGate();
 
@@ -26,7 +28,7 @@ export const RangePicker = ({ selectedRange, onSelect }: RangePickerProps): Reac
   };
 
   return (
-    <ChipGroup isScrollable>
+    <ChipGroup isScrollable={!isLargeText}>
       {INSIGHT_RANGES.map((range) => {
         const label = t(`insights.ranges.${range}`, { dayCount: RECENT_DAY_COUNT });
         const isLocked = isRangeLocked(range, plan);

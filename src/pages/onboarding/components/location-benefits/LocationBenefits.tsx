@@ -5,6 +5,7 @@ import Sunset from "lucide-react-native/icons/sunset";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import { EaselIllustration } from "@/shared/ui/easel-illustration/EaselIllustration";
 import { ListGroup } from "@/shared/ui/list-group/ListGroup";
 import { ListRow } from "@/shared/ui/list-row/ListRow";
@@ -18,11 +19,14 @@ const BENEFITS = [
 
 export const LocationBenefits = (): ReactElement => {
   const { t } = useTranslation();
+  const { isShort } = useWindowClass();
   return (
     <>
-      <View aria-hidden style={styles.illustration}>
-        <EaselIllustration icon={MapPinned} />
-      </View>
+      {!isShort && (
+        <View aria-hidden style={styles.illustration}>
+          <EaselIllustration icon={MapPinned} />
+        </View>
+      )}
       <ListGroup>
         {BENEFITS.map(({ name, icon }) => (
           <ListRow
