@@ -71,6 +71,21 @@ it("keeps the form after a failed write, so that it can be saved again", async (
   warnSpy.mockRestore();
 });
 
+it("removes the failure message when a second save succeeds", async () => {
+  const warnSpy = jest.spyOn(console, "warn").mockImplementation();
+  const { services } = await openForm({ isOnline: false });
+  services.databases.isDiskFull = true;
+  await pressButton("Save session");
+  await screen.findByText(/That was not saved/);
+
+  services.databases.isDiskFull = false;
+  await pressButton("Save session");
+
+  expect(await screen.findByText("Session saved")).toBeOnTheScreen();
+  expect(screen.queryByText(/That was not saved/)).not.toBeOnTheScreen();
+  warnSpy.mockRestore();
+});
+
 it("saves once on a double tap", async () => {
   const device = await openForm();
   const saveButton = await screen.findByRole("button", { name: "Save session" });

@@ -8,6 +8,7 @@ import { FormTextField } from "@/shared/ui/form-text-field/FormTextField";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
 import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { Section } from "@/shared/ui/section/Section";
+import { hideToast } from "@/shared/ui/toast-host/toast-store";
 import type { EditableFields } from "../../form/session-schema";
 import { toEditableFields } from "../../form/session-schema";
 import type { SessionFormApi } from "../../form/useSessionForm";
@@ -51,7 +52,11 @@ export const SessionForm = ({
   );
 
   const submitForm = form.handleSubmit(
-    (values) => onSave(toEditableFields(values)),
+    (values) => {
+      // An earlier failure, or an undo of this form, must not outlive the save.
+      hideToast();
+      onSave(toEditableFields(values));
+    },
     (errors) => setIsTimesSheetOpen(errors.times !== undefined),
   );
 
