@@ -66,6 +66,16 @@ it("backs up by itself after reconnecting", async () => {
   expect(await screen.findByText("1 of 1 photo backed up")).toBeOnTheScreen();
 });
 
+it("shows no upload progress under the heading of a restore", async () => {
+  const device = await createSignedInDevice(records);
+  device.api.latencyMs = 5000;
+
+  await launchApp(device, "/backup");
+
+  expect(await findHeading("Restoring")).toBeOnTheScreen();
+  expect(screen.queryByText(/of 1 photo backed up/)).not.toBeOnTheScreen();
+});
+
 it("says that the server is not answering", async () => {
   const device = await createSignedInDevice(records);
   device.api.isUnavailable = true;

@@ -69,6 +69,21 @@ it("shows no streak of 0 before any session is restored", async () => {
   expect(screen.queryByLabelText("0 day streak")).not.toBeOnTheScreen();
 });
 
+it("does not offer a first goal before the restore ends", async () => {
+  await renderApp("/", { isOnline: false });
+
+  await advanceTime(1000);
+
+  expect(screen.queryByText("Set a goal")).not.toBeOnTheScreen();
+});
+
+it("offers a first goal, and nothing to edit, to an account without goals", async () => {
+  await renderApp("/");
+
+  expect(await screen.findByText("Set a goal")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Edit goals" })).not.toBeOnTheScreen();
+});
+
 it("says that the restore continues when only some sessions have arrived", async () => {
   await renderApp("/", { sessions: [buildSession()], isOnline: false });
 

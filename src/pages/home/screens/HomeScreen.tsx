@@ -86,7 +86,7 @@ export const HomeScreen = ({ savedSessionId }: HomeScreenProps): ReactElement =>
                 <StreakCard history={history} weekDays={weekDays} today={today} />
               )}
               {latestPreviews.length === 0 && <NoSessionsState />}
-              <GoalSummary />
+              <GoalSummary isRestoring={isRestoring} />
               {latestPreviews.length > 0 && (
                 <RecentSessions previews={latestPreviews} today={today} />
               )}

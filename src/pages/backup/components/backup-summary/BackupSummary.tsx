@@ -49,7 +49,7 @@ export const BackupSummary = ({ status, details }: BackupSummaryProps): ReactEle
           </Text>
         </View>
       </View>
-      {photoCount > 0 && (
+      {photoCount > 0 && status.state !== "restoring" && (
         <View style={styles.progress}>
           <Text variant="captionLabel">{photoProgress}</Text>
           <ProgressBar

@@ -14,20 +14,22 @@ import { GoalSummaryRow } from "../goal-summary-row/GoalSummaryRow";
 
 const openGoals = (): void => router.navigate("/goals");
 
-export const GoalSummary = (): ReactElement => {
+export const GoalSummary = ({ isRestoring }: { isRestoring: boolean }): ReactElement | null => {
   const { t } = useTranslation();
   const today = useToday();
   const goalsQuery = useGoalsQuery();
+  const hasGoals = (goalsQuery.data?.goals.length ?? 0) > 0;
+  const editAction = {
+    label: t("common.edit"),
+    accessibilityLabel: t("goals.manage"),
+    onPress: openGoals,
+  };
 
+  if (isRestoring && !hasGoals) {
+    return null;
+  }
   return (
-    <Section
-      title={t("goals.title")}
-      action={{
-        label: t("common.edit"),
-        accessibilityLabel: t("goals.manage"),
-        onPress: openGoals,
-      }}
-    >
+    <Section title={t("goals.title")} action={hasGoals ? editAction : undefined}>
       <QueryContent query={goalsQuery} skeleton={<Skeleton height={56} />}>
         {({ goals, history }) => {
           const ongoingGoals = goals.filter((goal) => isGoalOngoing(goal, today));
