@@ -11,6 +11,8 @@ export type PhotoUri = {
   uri: string | null;
   /** The requested size is downloading. With a null `uri`, false means that it is unavailable. */
   isLoading: boolean;
+  /** The last download of the requested size failed, and no retry is in progress. */
+  isError: boolean;
 };
 
 const useFileUri = (photo: LocalPhoto, size: PhotoSize): PhotoUri => {
@@ -25,13 +27,13 @@ const useFileUri = (photo: LocalPhoto, size: PhotoSize): PhotoUri => {
   });
   const path = localPath ?? download.data;
   return path === undefined
-    ? { uri: null, isLoading: download.isLoading && !download.isFetched }
-    : { uri: files.getFileUri(path), isLoading: false };
+    ? { uri: null, isLoading: download.isLoading && !download.isFetched, isError: download.isError }
+    : { uri: files.getFileUri(path), isLoading: false, isError: false };
 };
 
 /** Downloads the file if it is missing. Until a full image is here, `uri` is its thumbnail's. */
 export const usePhotoUri = (photo: LocalPhoto, size: PhotoSize): PhotoUri => {
   const file = useFileUri(photo, size);
   const thumbnail = useFileUri(photo, "thumbnail");
-  return { uri: file.uri ?? thumbnail.uri, isLoading: file.isLoading };
+  return { ...file, uri: file.uri ?? thumbnail.uri };
 };

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LocalPhoto } from "@/domain/records/photo";
+import { usePhotoUri } from "@/lib/photos/usePhotoUri";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Banner } from "@/shared/ui/banner/Banner";
 import { CONTENT_COLUMN, SPACING } from "@/theme/layout.constant";
@@ -12,15 +13,18 @@ import { CONTENT_COLUMN, SPACING } from "@/theme/layout.constant";
 export const DownloadNotice = ({ photo }: { photo: LocalPhoto }): ReactElement | null => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { uri, isLoading, isError } = usePhotoUri(photo, "full");
   const isUploaded = photo.uploadState === "done";
-  const unavailableReason = isUploaded ? "offline" : "notUploaded";
+  const downloadFailure = isOnline ? "server" : "offline";
+  const unavailableReason = isUploaded ? downloadFailure : "notUploaded";
+  const hasPlaceholderCaption = uri === null && !isLoading;
 
-  if (photo.filePath !== null) {
+  if (photo.filePath !== null || hasPlaceholderCaption) {
     return null;
   }
   return (
     <View style={styles.notice}>
-      {isUploaded && isOnline ? (
+      {isUploaded && isOnline && !isError ? (
         <Banner icon={CloudDownload} tone="accent" title={t("photos.viewer.downloading")} />
       ) : (
         <Banner icon={CloudOff} title={t(`photos.errors.${unavailableReason}`)} />

@@ -39,6 +39,16 @@ it("says that a photo with no local file needs a connection", async () => {
   expect(screen.getByText("Not on this phone yet. Needs connection.")).toBeOnTheScreen();
 });
 
+it("does not ask for a connection when the server fails while online", async () => {
+  const device = await createSignedInDevice();
+  device.api.isUnavailable = true;
+  const photo = buildPhoto({ uploadState: "done" });
+
+  await renderInAccount(device, <PhotoImage photo={photo} size="full" style={{ flex: 1 }} />);
+
+  expect(screen.getByText("Not on this phone yet. Pochade keeps trying.")).toBeOnTheScreen();
+});
+
 it("downloads the photo after reconnecting", async () => {
   const { connectivity } = await renderPhoto({}, { isOnline: false });
 

@@ -1,3 +1,4 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import ImageOff from "lucide-react-native/icons/image-off";
@@ -6,21 +7,30 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import type { LocalPhoto } from "@/domain/records/photo";
+import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { PIGMENTS } from "@/theme/colors.constant";
 import { useAppTheme } from "@/theme/hooks/useAppTheme";
 import { SPACING } from "@/theme/layout.constant";
 
-const REASON_ICONS = { notDownloaded: CloudOff, notUploaded: CloudUpload, unreadable: ImageOff };
+const REASON_ICONS = {
+  notDownloaded: CloudOff,
+  downloadFailed: CloudAlert,
+  notUploaded: CloudUpload,
+  unreadable: ImageOff,
+};
 
 type PhotoPlaceholderProps = { photo: LocalPhoto; isLoading: boolean; hasCaption: boolean };
 
-const getUnavailableReason = (photo: LocalPhoto): keyof typeof REASON_ICONS => {
+const getUnavailableReason = (photo: LocalPhoto, isOnline: boolean): keyof typeof REASON_ICONS => {
   if (photo.filePath !== null) {
     return "unreadable";
   }
-  return photo.uploadState === "done" ? "notDownloaded" : "notUploaded";
+  if (photo.uploadState !== "done") {
+    return "notUploaded";
+  }
+  return isOnline ? "downloadFailed" : "notDownloaded";
 };
 
 /** A pale landscape wash that fills a photo's frame until, or unless, its file can be shown. */
@@ -31,7 +41,8 @@ export const PhotoPlaceholder = ({
 }: PhotoPlaceholderProps): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const reason = getUnavailableReason(photo);
+  const isOnline = useIsOnline();
+  const reason = getUnavailableReason(photo, isOnline);
 
   return (
     <View style={[styles.placeholder, { backgroundColor: colors.surfaceMuted }]}>

@@ -88,6 +88,7 @@ export const backup = {
   },
   unavailablePhoto: {
     notDownloaded: "Not on this phone yet. Needs connection.",
+    downloadFailed: "Not on this phone yet. Pochade keeps trying.",
     notUploaded: "Waiting for your other device to back it up",
     unreadable: "This picture could not be opened",
   },

@@ -1,8 +1,9 @@
 import { buildSessionWithPhotos, listPhotos, SESSION_URL } from "@test/photo-screens";
-import { flushUpdates, pressButton, pressControl, renderApp } from "@test/render-app";
+import { flushUpdates, pressButton, pressControl, relaunchApp, renderApp } from "@test/render-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import type { LocalPhoto } from "@/domain/records/photo";
+import { photos as photosTable } from "@/lib/database/schema/photos";
 
 const renderViewer = async (photos: Partial<LocalPhoto>[]) => {
   const device = await renderApp(SESSION_URL, {
@@ -68,6 +69,18 @@ describe("viewer", () => {
     await pressButton("Share");
 
     expect(screen.getByText(/Needs connection/)).toBeOnTheScreen();
+  });
+
+  it("says so when the server cannot send the full-size file", async () => {
+    const device = await renderApp("/", buildSessionWithPhotos([{ uploadState: "done" }]));
+    device.api.isUnavailable = true;
+    await device.services.files.deleteDirectory("accounts");
+    await device.store.write(async (db) => db.update(photosTable).set({ filePath: null }));
+    await relaunchApp(device, SESSION_URL);
+
+    await pressButton(/^Open photo/);
+
+    expect(await screen.findByText(/server could not send this photo/)).toBeOnTheScreen();
   });
 
   it("returns to the same photo after Values", async () => {
