@@ -10,6 +10,7 @@ import {
 import { TEST_EMAIL } from "@test/test-device";
 import { fireEvent, screen } from "@testing-library/react-native";
 import range from "lodash/range";
+import * as sessionListRepository from "@/lib/database/repositories/session-list-repository";
 
 const spot = buildSpot();
 const sessions = [
@@ -36,6 +37,18 @@ it("groups sessions by month, with each month's totals", async () => {
   expect(screen.getByText("2 sessions · 1 h 55 min")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "November 2026" })).toBeOnTheScreen();
   expect(screen.getByText("1 session · 30 min")).toBeOnTheScreen();
+});
+
+it("shows an error in the theme filter when the themes cannot be read", async () => {
+  const listSpy = jest
+    .spyOn(sessionListRepository, "listUsedThemes")
+    .mockRejectedValue(new Error("disk I/O error"));
+  await openList();
+
+  await pressButton("Theme");
+
+  expect(await screen.findByText(/could not read its storage/)).toBeOnTheScreen();
+  listSpy.mockRestore();
 });
 
 it("searches without regard to case or accents", async () => {

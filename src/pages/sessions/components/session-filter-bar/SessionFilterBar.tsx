@@ -1,3 +1,4 @@
+import truncate from "lodash/truncate";
 import uniq from "lodash/uniq";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Search from "lucide-react-native/icons/search";
@@ -19,6 +20,7 @@ import { useSpotListQuery } from "../../hooks/useSpotListQuery";
 import { ThemeFilterSheet } from "../theme-filter-sheet/ThemeFilterSheet";
 
 const FILTER_NAMES = ["medium", "spot", "theme"] as const;
+const MAX_CHIP_LABEL_LENGTH = 20;
 
 type SessionFilterBarProps = { filter: SessionFilter; onChange: (filter: SessionFilter) => void };
 
@@ -68,7 +70,7 @@ export const SessionFilterBar = ({ filter, onChange }: SessionFilterBarProps): R
           return (
             <Chip
               key={name}
-              label={value ?? label}
+              label={truncate(value ?? label, { length: MAX_CHIP_LABEL_LENGTH, omission: "…" })}
               accessibilityLabel={
                 value === null ? label : t("sessions.list.activeFilter", { filter: label, value })
               }
