@@ -41,6 +41,17 @@ it("refuses an end in the future", async () => {
   expect(screen.getByText(/cannot end in the future/)).toBeOnTheScreen();
 });
 
+it.each([
+  [10, "Paused for 1 min"],
+  [303, "Paused for 5 min"],
+])("shows a pause of %i seconds as %j", async (pausedSeconds, expectedText) => {
+  await openForm({ pausedSeconds });
+
+  await pressButton(/09:30–09:55/);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 it("counts a removed pause as time at work", async () => {
   const device = await openForm({ pausedSeconds: 600 });
   await pressButton(/09:30–09:55/);

@@ -20,6 +20,7 @@ export const TimesSheet = ({ control, onClose }: TimesSheetProps): ReactElement 
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: "times" });
   const times = field.value;
+  const pausedMinutes = Math.max(1, Math.round(times.pausedSeconds / secondsInMinute));
 
   return (
     <Sheet title={t("sessions.times.title")} onClose={onClose}>
@@ -35,11 +36,7 @@ export const TimesSheet = ({ control, onClose }: TimesSheetProps): ReactElement 
           onChange={(end) => field.onChange(changeEnd(times, end))}
         />
         {times.pausedSeconds > 0 && (
-          <ListRow
-            label={t("sessions.times.paused", {
-              duration: formatDuration(Math.ceil(times.pausedSeconds / secondsInMinute)),
-            })}
-          >
+          <ListRow label={t("sessions.times.paused", { duration: formatDuration(pausedMinutes) })}>
             <LinkButton
               label={t("sessions.times.removePause")}
               onPress={() => field.onChange({ ...times, pausedSeconds: 0 })}
