@@ -78,7 +78,7 @@ it("keeps its draft when it is closed while a photo is being added", async () =>
 
   await pressButton("Close");
 
-  expect(screen.getByRole("button", { name: /Session not saved yet/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /Past session not saved/ })).toBeOnTheScreen();
 });
 
 it("can be continued from the bar when it is closed with changes", async () => {
@@ -86,7 +86,7 @@ it("can be continued from the bar when it is closed with changes", async () => {
   await changeDate("2027-06-01");
 
   await pressButton("Close");
-  await pressButton(/Session not saved yet/);
+  await pressButton(/Past session not saved/);
 
   expect(await screen.findByText("1 Jun, 09:00–10:00")).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ export const sessions = {
     running: "Session running",
     paused: "Session paused",
     ended: "Session not saved yet",
+    past: "Past session not saved",
     finish: "Finish",
   },
   timer: {

@@ -12,16 +12,19 @@ import { useDraftQuery } from "@/shared/hooks/useDraftQuery";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { useAppTheme } from "@/theme/hooks/useAppTheme";
+import type { Colors } from "@/theme/colors.constant";
+import { useStyles } from "@/theme/hooks/useStyles";
 import { CONTENT_COLUMN, SPACING } from "@/theme/layout.constant";
 import { ElapsedTime } from "../elapsed-time/ElapsedTime";
 
 const STATE_ICONS = { running: Timer, paused: Pause, ended: PencilLine };
+// The bar is fixed above the tab bar, so a second line would take space from every tab.
+const MAX_FONT_SCALE = 1.4;
 
 /** Leads back to the unsaved session of `origin`, if there is one. */
 export const DraftBar = ({ origin }: Pick<SessionDraft, "origin">): ReactElement | null => {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const styles = useStyles(createStyles);
   const { data: draft } = useDraftQuery(origin);
 
   if (!draft) {
@@ -33,15 +36,20 @@ export const DraftBar = ({ origin }: Pick<SessionDraft, "origin">): ReactElement
   return (
     <Touchable
       onPress={() => router.navigate(state === "ended" ? `/drafts/${origin}` : "/timer")}
-      style={{ backgroundColor: state === "running" ? colors.accent : colors.accentMuted }}
+      style={[styles.bar, state === "running" && styles.runningBar]}
     >
       <View style={styles.content}>
         <Icon icon={STATE_ICONS[state]} color={color} />
-        <Text variant="label" color={color} style={styles.label}>
-          {t(`sessions.bar.${state}`)}
+        <Text
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
+          {t(origin === "past" ? "sessions.bar.past" : `sessions.bar.${state}`)}
         </Text>
         {state === "ended" ? (
-          <Text variant="captionLabel" color={color}>
+          <Text variant="captionLabel" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t("sessions.bar.finish")}
           </Text>
         ) : (
@@ -53,14 +61,21 @@ export const DraftBar = ({ origin }: Pick<SessionDraft, "origin">): ReactElement
   );
 };
 
-const styles = StyleSheet.create({
-  content: {
-    ...CONTENT_COLUMN,
-    minHeight: 52,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingVertical: SPACING.xs,
-  },
-  label: { flex: 1 },
-});
+const createStyles = (colors: Colors) =>
+  StyleSheet.create({
+    bar: {
+      borderTopWidth: 1,
+      borderTopColor: colors.background,
+      backgroundColor: colors.accentMuted,
+    },
+    runningBar: { backgroundColor: colors.accent },
+    content: {
+      ...CONTENT_COLUMN,
+      minHeight: 52,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: SPACING.sm,
+      paddingVertical: SPACING.xs,
+    },
+    label: { flex: 1 },
+  });
