@@ -30,7 +30,7 @@ it("shows what was recorded", async () => {
   await openDetail();
 
   expect(await screen.findByText("Friday 11 June")).toBeOnTheScreen();
-  expect(screen.getByText("· Watercolour · Outdoor")).toBeOnTheScreen();
+  expect(screen.getByText("Watercolour · Outdoor")).toBeOnTheScreen();
   expect(screen.getByLabelText("Palette: Ultramarine")).toBeOnTheScreen();
   expect(screen.getByText("Three-value study")).toBeOnTheScreen();
   expect(screen.getByText("Left the hull for last.")).toBeOnTheScreen();

@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SessionPreview } from "@/domain/sessions/session-preview";
 import { formatSessionTitle } from "@/lib/i18n/format-session";
+import { IconLabel } from "@/shared/components/icon-label/IconLabel";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
@@ -24,9 +26,12 @@ export const SessionHeading = ({
       </Text>
       <View style={styles.details}>
         {spotName === null ? (
-          <Text variant="caption" color="textSecondary">
-            {t("common.noSpot")}
-          </Text>
+          <IconLabel
+            icon={MapPinOff}
+            variant="captionLabel"
+            label={t("common.noSpot")}
+            color="textSecondary"
+          />
         ) : (
           <Touchable
             role="link"
@@ -40,7 +45,7 @@ export const SessionHeading = ({
           </Touchable>
         )}
         <Text variant="caption" color="textSecondary">
-          · {t(`common.media.${session.medium}`)} · {t(`sessions.settings.${session.setting}`)}
+          {t(`common.media.${session.medium}`)} · {t(`sessions.settings.${session.setting}`)}
         </Text>
       </View>
     </View>
@@ -49,7 +54,7 @@ export const SessionHeading = ({
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
-  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.xs },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.md },
   // The negative margin keeps the full touch target without making the line taller.
   spotLink: {
     maxWidth: "100%",
