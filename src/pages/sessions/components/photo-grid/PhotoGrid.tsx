@@ -89,10 +89,10 @@ export const PhotoGrid = ({
 
   return (
     <Section title={t("photos.grid.title")} detail={query.data && countLabel}>
+      <ImportFailures sessionId={sessionId} />
       <QueryContent query={query} skeleton={<Skeleton height={EMPTY_HEIGHT} />}>
         {(photos) => (photos.length === 0 ? emptyState : renderPhotos(photos))}
       </QueryContent>
-      <ImportFailures sessionId={sessionId} />
     </Section>
   );
 };
