@@ -8,6 +8,7 @@ import { SplitRow } from "@/shared/components/split-row/SplitRow";
 import { Card } from "@/shared/ui/card/Card";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
 
 type ChallengeRowProps = {
@@ -27,11 +28,17 @@ export const ChallengeRow = ({
   children,
 }: ChallengeRowProps): ReactElement => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { id, fundamental } = challenge;
+  const hasArt = !isArtHidden && !(isLargeText && isPromptShown);
+  const details = [
+    t(`challenges.fundamentals.${fundamental}.name`),
+    formatChallengeDetails(challenge),
+  ];
   return (
     <Touchable onPress={() => onPress()}>
       <Card style={styles.card}>
-        {!isArtHidden && <FundamentalArt fundamental={fundamental} size={56} />}
+        {hasArt && <FundamentalArt fundamental={fundamental} size={56} />}
         <View style={styles.content}>
           <SplitRow>
             <Text variant="label">{t(`challenges.catalogue.${id}.title`)}</Text>
@@ -43,7 +50,7 @@ export const ChallengeRow = ({
             </Text>
           )}
           <Text variant="metadata" color="textSecondary">
-            {`${t(`challenges.fundamentals.${fundamental}.name`)} · ${formatChallengeDetails(challenge)}`}
+            {details.join(isLargeText ? "\n" : " · ")}
           </Text>
         </View>
       </Card>

@@ -8,6 +8,7 @@ import { getSessionDate } from "@/domain/time/local-date";
 import { formatDate, formatShortDate } from "@/lib/i18n/format-date";
 import { formatMinutes } from "@/lib/i18n/format-number";
 import { formatSessionTitle } from "@/lib/i18n/format-session";
+import { DatedTitle } from "@/shared/components/dated-title/DatedTitle";
 import { PaletteStrip } from "@/shared/components/palette-strip/PaletteStrip";
 import { SessionCover } from "@/shared/components/session-cover/SessionCover";
 import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
@@ -21,7 +22,7 @@ const STATUS_LINE_HEIGHT = 20;
 
 type SessionRowProps = {
   preview: SessionPreview;
-  /** A spot's timeline has no month headers, so its rows name the month instead of the spot. */
+  /** A timeline has no month headers, so its rows name the month instead of the spot. */
   isInTimeline?: boolean;
 };
 
@@ -46,14 +47,10 @@ export const SessionRow = ({ preview, isInTimeline = false }: SessionRowProps): 
           style={styles.cover}
         />
         <View style={[styles.text, hasFailedUpload && styles.textAboveStatus]}>
-          <View style={styles.titleRow}>
-            <Text variant="label" numberOfLines={1} style={styles.title}>
-              {formatSessionTitle(session)}
-            </Text>
-            <Text variant="metadata" color="textSecondary">
-              {isInTimeline ? formatShortDate(date, today) : formatDate(date, "weekdayDay")}
-            </Text>
-          </View>
+          <DatedTitle
+            title={formatSessionTitle(session)}
+            dateLabel={isInTimeline ? formatShortDate(date, today) : formatDate(date, "weekdayDay")}
+          />
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {details.join(" · ")}
           </Text>
@@ -77,8 +74,6 @@ const styles = StyleSheet.create({
   cover: { width: COVER_SIZE, height: COVER_SIZE },
   text: { flex: 1, gap: 2 },
   textAboveStatus: { paddingBottom: STATUS_LINE_HEIGHT },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  title: { flex: 1 },
   palette: { width: 96, height: 8, marginTop: 2 },
   // The retry button cannot be nested in the row's button, so it overlaps that button's last line.
   status: {

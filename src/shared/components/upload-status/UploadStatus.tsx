@@ -10,7 +10,7 @@ import { useRetryUploads } from "@/lib/photos/transfer/useRetryUploads";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
-import { MIN_TOUCH_TARGET, SPACING } from "@/theme/layout.constant";
+import { SPACING } from "@/theme/layout.constant";
 
 const STATES_BY_SEVERITY = ["failed", "uploading", "pending", "done"] as const;
 
@@ -61,6 +61,6 @@ export const UploadStatus = ({ photos }: UploadStatusProps): ReactElement | null
 const styles = StyleSheet.create({
   status: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   // The margin keeps the button one line high in the layout, with a full touch target.
-  retryButton: { minHeight: MIN_TOUCH_TARGET, marginVertical: -SPACING.md },
+  retryButton: { paddingVertical: SPACING.md, marginVertical: -SPACING.md },
   label: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { getSessionDate } from "@/domain/time/local-date";
 import { formatDate, formatTime } from "@/lib/i18n/format-date";
 import { formatSessionTitle } from "@/lib/i18n/format-session";
 import type { SessionUpload } from "@/lib/sync/backup-details";
+import { DatedTitle } from "@/shared/components/dated-title/DatedTitle";
 import { PhotoImage } from "@/shared/components/photo-image/PhotoImage";
 import { UploadStatus } from "@/shared/components/upload-status/UploadStatus";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
@@ -29,14 +30,7 @@ export const UploadRow = ({ upload, session }: SessionUpload): ReactElement => {
         <PhotoImage photo={upload} size="thumbnail" style={styles.thumbnail} />
       </Touchable>
       <View style={styles.details}>
-        <View style={styles.titleLine}>
-          <Text variant="label" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="metadata" color="textSecondary">
-            {formatDate(getSessionDate(session), "dayMonth")}
-          </Text>
-        </View>
+        <DatedTitle title={title} dateLabel={formatDate(getSessionDate(session), "dayMonth")} />
         {uploadFailure !== null && (
           <Text variant="caption" color="textSecondary">
             {t(`backup.uploadFailures.${uploadFailure}`)}
@@ -53,6 +47,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.md },
   thumbnail: { width: 60, height: 60 },
   details: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  title: { flex: 1 },
 });

@@ -43,6 +43,7 @@ export const ValueModeOption = ({
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
       >
         {t(`photos.values.modes.${mode}.label`)}
       </Text>

@@ -23,18 +23,20 @@ export const BoundaryRow = ({ boundary, times, onChange }: BoundaryRowProps): Re
   return (
     <View style={styles.row}>
       <Text style={styles.label}>{t(`sessions.times.${boundary}.label`)}</Text>
-      <DateTimePicker
-        mode="date"
-        value={value}
-        accessibilityLabel={t(`sessions.times.${boundary}.date`)}
-        onChange={onChange}
-      />
-      <DateTimePicker
-        mode="time"
-        value={value}
-        accessibilityLabel={t(`sessions.times.${boundary}.time`)}
-        onChange={onChange}
-      />
+      <View style={styles.pickers}>
+        <DateTimePicker
+          mode="date"
+          value={value}
+          accessibilityLabel={t(`sessions.times.${boundary}.date`)}
+          onChange={onChange}
+        />
+        <DateTimePicker
+          mode="time"
+          value={value}
+          accessibilityLabel={t(`sessions.times.${boundary}.time`)}
+          onChange={onChange}
+        />
+      </View>
     </View>
   );
 };
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   label: { flexGrow: 1 },
+  pickers: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 });

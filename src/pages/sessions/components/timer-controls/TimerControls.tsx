@@ -10,6 +10,7 @@ import { setTimerPaused, stopTimer } from "@/lib/database/repositories/session-t
 import { useLocalMutation } from "@/lib/queries/local-mutation";
 import { Button } from "@/shared/ui/button/Button";
 import { ScreenFooter } from "@/shared/ui/screen-footer/ScreenFooter";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 
@@ -18,6 +19,7 @@ export const TimerControls = ({ draft }: { draft: SessionDraft }): ReactElement 
   const pauseMutation = useLocalMutation(setTimerPaused);
   const stopMutation = useLocalMutation(stopTimer);
   const requestDiscard = useDiscardDraft(draft.id);
+  const isLargeText = useIsLargeText();
   const isPaused = draft.pausedAt !== null;
 
   const endSession = (): void => {
@@ -34,14 +36,14 @@ export const TimerControls = ({ draft }: { draft: SessionDraft }): ReactElement 
 
   return (
     <ScreenFooter>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <Button
           label={t(isPaused ? "sessions.timer.resume" : "sessions.timer.pause")}
           icon={isPaused ? Play : Pause}
           variant="secondary"
           size="large"
           onPress={() => pauseMutation.mutate(!isPaused)}
-          style={styles.button}
+          style={!isLargeText && styles.rowButton}
         />
         <Button
           label={t("sessions.timer.end")}
@@ -49,7 +51,7 @@ export const TimerControls = ({ draft }: { draft: SessionDraft }): ReactElement 
           isIconFilled
           size="large"
           onPress={endSession}
-          style={styles.button}
+          style={!isLargeText && styles.rowButton}
         />
       </View>
     </ScreenFooter>
@@ -58,5 +60,6 @@ export const TimerControls = ({ draft }: { draft: SessionDraft }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.md },
-  button: { flex: 1, paddingHorizontal: SPACING.xs },
+  column: { gap: SPACING.sm },
+  rowButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });
