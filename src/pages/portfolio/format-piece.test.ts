@@ -1,5 +1,5 @@
 import { buildPiece, buildSession } from "@test/builders/records";
-import { formatPieceMaterials } from "./format-piece";
+import { formatPieceMaterials, formatPieceTitles } from "./format-piece";
 
 it.each([
   ["gouache", "board", "18 × 24 cm", "Gouache on board, 18 × 24 cm"],
@@ -19,3 +19,12 @@ it.each([
     expect(formatPieceMaterials(piece)).toBe(expectedText);
   },
 );
+
+it.each([
+  [["Tide", "Jug", "Pears"], "Tide, Jug, Pears"],
+  [["Tide", "Jug", "Pears", "Masts", "Reeds"], "Tide, Jug, Pears and 2 more"],
+])("lists at most three of the titles %j", (titles, expectedText) => {
+  const pieces = titles.map((artworkTitle) => buildPiece({ artworkTitle }));
+
+  expect(formatPieceTitles(pieces)).toBe(expectedText);
+});

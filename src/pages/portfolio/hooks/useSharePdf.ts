@@ -8,7 +8,7 @@ import { usePhotoFileLoader } from "@/lib/photos/usePhotoFileLoader";
 import { useServices } from "@/lib/services/ServicesContext";
 import { useConfirmation } from "@/shared/ui/overlay-provider/OverlayProvider";
 import { FONT_ASSETS } from "@/theme/typography.constant";
-import { formatPieceTitle } from "../format-piece";
+import { formatPieceTitles } from "../format-piece";
 import { PAGE_SIZES, type PdfDocument } from "../pdf/pdf-document";
 import { renderPdfHtml } from "../pdf/render-pdf-html";
 
@@ -49,16 +49,13 @@ export const useSharePdf = (): PdfSharing => {
     missingPieces: Piece[],
     hasOtherPieces: boolean,
   ): Promise<boolean> => {
-    const message = t("portfolio.pdf.missingMessage", {
-      titles: missingPieces.map(formatPieceTitle).join(", "),
-    });
     if (!hasOtherPieces) {
-      setErrorMessage(message);
+      setErrorMessage(t("portfolio.pdf.allMissing"));
       return false;
     }
     return requestConfirmation({
       title: t("portfolio.pdf.missingTitle", { count: missingPieces.length }),
-      message,
+      message: t("portfolio.pdf.missingMessage", { titles: formatPieceTitles(missingPieces) }),
       confirmLabel: t("portfolio.pdf.shareRest"),
     });
   };

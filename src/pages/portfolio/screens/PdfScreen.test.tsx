@@ -12,7 +12,7 @@ const renderOffline = (url = "/portfolio/pdf") =>
     spots: [buildSpot({ id: "wall", name: "Harbour wall" })],
     collections: [buildCollection({ id: "coast", name: "Coast/Sea" })],
     ...buildPortfolioRecords([
-      { title: "Low tide", spotId: "wall", photo: { collectionIds: ["coast"] } },
+      { title: "Low tide", spotId: "wall", photo: { id: "tide", collectionIds: ["coast"] } },
       { title: "Blue jug", photo: { id: "jug" } },
     ]),
   });
@@ -92,10 +92,10 @@ it("refuses more than 50 pieces", async () => {
 });
 
 describe("with a missing image", () => {
-  const shareWithMissingImage = async () => {
+  const shareWithMissingImage = async (photoId = "jug", url?: string) => {
     const warn = jest.spyOn(console, "warn").mockImplementation();
-    const device = await renderOffline();
-    await device.services.files.deleteFile(getPhotoPath(device.userId, "jug", "full"));
+    const device = await renderOffline(url);
+    await device.services.files.deleteFile(getPhotoPath(device.userId, photoId, "full"));
     await pressButton("Share PDF");
     warn.mockRestore();
     return device;
@@ -105,6 +105,14 @@ describe("with a missing image", () => {
     await shareWithMissingImage();
 
     expect(await screen.findByText(/Missing: Blue jug\./)).toBeOnTheScreen();
+  });
+
+  it("shows an error without titles when no other piece remains", async () => {
+    await shareWithMissingImage("tide", "/portfolio/pdf?collectionId=coast");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(
+      "The images are not on this phone. Connect to the internet and try again.",
+    );
   });
 
   it("shares the other pieces on request", async () => {

@@ -10,6 +10,7 @@ export const portfolio = {
   openSession: "Open the session of {{summary}}",
   all: "All",
   addPieces: "Add pieces",
+  moreTitles: "{{titles}} and {{otherCount}} more",
   reorderHint: "Hold and drag a piece to move it.",
   empty: {
     title: "Your best work goes here",
@@ -19,6 +20,7 @@ export const portfolio = {
   },
   picker: {
     title: "My photos",
+    hint: "Tick the photos for your portfolio.",
     emptyTitle: "No photos yet",
     emptyMessage:
       "Photograph your work during a session, or start from a photo that you already have.",
@@ -37,11 +39,12 @@ export const portfolio = {
     chip: "Collection",
     create: "New collection",
     name: "Name",
-    namePlaceholder: "Coast, Still life, For the gallery…",
+    namePlaceholder: "Coast, Still life…",
     nameRequired: "Give the collection a name",
     nameTaken: "You already have a collection with this name",
     options: "Edit collection",
     choosePieces: "Choose pieces",
+    hint: "Tick the pieces for this collection.",
     rename: "Rename",
     delete: "Delete collection",
     deleteTitle: "Delete {{name}}?",
@@ -56,12 +59,13 @@ export const portfolio = {
     surface: "Surface",
     surfacePlaceholder: "paper, canvas, board…",
     dimensions: "Dimensions",
-    dimensionsPlaceholder: "18 × 24 cm",
+    dimensionsPlaceholder: "e.g. 18 × 24 cm",
     collections: "Collections",
   },
   statement: {
     title: "Artist statement",
     hint: "A few sentences for the cover of your PDF: what you paint, and why.",
+    placeholder: "I keep coming back to…",
     tooManyLines: "Use {{maxCount}} lines or fewer, so that it fits on the cover",
     added: "Added",
     none: "None",
@@ -79,7 +83,7 @@ export const portfolio = {
     summary: "{{pageCount}} pages. Coordinates are never included.",
     footer: "{{name}} · {{number}} of {{total}}",
     noPieces: "There are no pieces here to share.",
-    tooManyPieces: "A PDF holds up to {{maxCount}} pieces. Choose a smaller collection.",
+    tooManyPieces: "A PDF holds up to {{maxCount}} pieces. Choose or make a smaller collection.",
     share: "Share PDF",
     progress: "Preparing {{doneCount}} of {{total}}",
     failed: "The PDF could not be made. Your phone may be full.",
@@ -87,6 +91,7 @@ export const portfolio = {
     missingTitle_other: "{{count}} images are not on this phone",
     missingMessage:
       "Missing: {{titles}}. Connect to the internet to download what has been backed up.",
+    allMissing: "The images are not on this phone. Connect to the internet and try again.",
     shareRest: "Share the rest",
   },
 } as const;

@@ -30,7 +30,7 @@ export const PdfPreview = ({ pdfDocument }: { pdfDocument: PdfDocument }): React
       <Text variant="heading" allowFontScaling={false} style={styles.coverTitle}>
         {title}
       </Text>
-      <Text allowFontScaling={false} style={styles.bodyText}>
+      <Text allowFontScaling={false} style={styles.byline}>
         {formatByline(pdfDocument)}
       </Text>
       {pieces[0] && (
@@ -87,6 +87,7 @@ const createStyles = (colors: Colors) =>
     },
     image: { flex: 1, marginVertical: SPACING.xs },
     coverTitle: { fontSize: 15, lineHeight: 18 },
+    byline: { marginBottom: SPACING.xs, fontSize: 8, lineHeight: 11 },
     pieceTitle: { fontSize: 8, lineHeight: 11 },
     footer: { position: "absolute", right: SPACING.lg, bottom: 7, fontSize: 5, lineHeight: 7 },
     bodyText: { fontSize: 6, lineHeight: 8 },
