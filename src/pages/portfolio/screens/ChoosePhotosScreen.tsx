@@ -8,6 +8,7 @@ import { EaselIllustration } from "@/shared/ui/easel-illustration/EaselIllustrat
 import { EmptyState } from "@/shared/ui/empty-state/EmptyState";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { ScreenHeader } from "@/shared/ui/screen-header/ScreenHeader";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { GridSkeleton } from "../components/grid-skeleton/GridSkeleton";
 import { PieceChecklist } from "../components/piece-checklist/PieceChecklist";
 import { useToggleStarMutation } from "../hooks/portfolio-mutations";
@@ -25,15 +26,18 @@ export const ChoosePhotosScreen = (): ReactElement => {
       <QueryContent query={candidatesQuery} skeleton={<GridSkeleton columnCount={3} />}>
         {(pieces) =>
           pieces.length === 0 ? (
-            <EmptyState
-              illustration={<EaselIllustration icon={Camera} />}
-              title={t("portfolio.picker.emptyTitle")}
-              message={t("portfolio.picker.emptyMessage")}
-            >
-              <Button label={t("portfolio.picker.emptyAction")} onPress={logPastSession} />
-            </EmptyState>
+            <ScreenScroll>
+              <EmptyState
+                illustration={<EaselIllustration icon={Camera} />}
+                title={t("portfolio.picker.emptyTitle")}
+                message={t("portfolio.picker.emptyMessage")}
+              >
+                <Button label={t("portfolio.picker.emptyAction")} onPress={logPastSession} />
+              </EmptyState>
+            </ScreenScroll>
           ) : (
             <PieceChecklist
+              hint={t("portfolio.picker.hint")}
               pieces={pieces}
               isChecked={(piece) => piece.inPortfolio}
               onToggle={toggleStar}

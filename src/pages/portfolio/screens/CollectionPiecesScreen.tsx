@@ -29,6 +29,7 @@ export const CollectionPiecesScreen = ({
             <NotFoundState />
           ) : (
             <PieceChecklist
+              hint={t("portfolio.collection.hint")}
               pieces={pieces}
               isChecked={(piece) => piece.collectionIds.includes(collectionId)}
               onToggle={({ id, collectionIds }) =>

@@ -38,6 +38,7 @@ export const StatementScreen = (): ReactElement => {
           name="artistStatement"
           label={t("portfolio.statement.title")}
           isLabelHidden
+          placeholder={t("portfolio.statement.placeholder")}
           autoFocus
           multiline
         />

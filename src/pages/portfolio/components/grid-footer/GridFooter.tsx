@@ -7,7 +7,9 @@ import { Button } from "@/shared/ui/button/Button";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
 
-export const GridFooter = ({ collectionId }: { collectionId?: string }): ReactElement => {
+type GridFooterProps = { collectionId?: string; canReorder: boolean };
+
+export const GridFooter = ({ collectionId, canReorder }: GridFooterProps): ReactElement => {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
@@ -22,9 +24,11 @@ export const GridFooter = ({ collectionId }: { collectionId?: string }): ReactEl
           )
         }
       />
-      <Text variant="caption" color="textSecondary" align="center">
-        {t("portfolio.reorderHint")}
-      </Text>
+      {canReorder && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t("portfolio.reorderHint")}
+        </Text>
+      )}
     </View>
   );
 };

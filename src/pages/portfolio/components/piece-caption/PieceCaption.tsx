@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.xs,
     marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
 });

@@ -9,6 +9,7 @@ import { formatShortDate } from "@/lib/i18n/format-date";
 import { useMoveActions } from "@/shared/hooks/useMoveActions";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
 import { formatPieceTitle } from "../../format-piece";
 import { MountedArtwork } from "../mounted-artwork/MountedArtwork";
@@ -34,6 +35,7 @@ export const PieceTile = ({
   onMove,
 }: PieceTileProps): ReactElement => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const moveActions = useMoveActions(index, pieceCount, onMove);
   const title = formatPieceTitle(piece);
   const date = formatShortDate(getSessionDate(piece.session), today);
@@ -49,11 +51,11 @@ export const PieceTile = ({
       delayLongPress={DRAG_DELAY_MS}
     >
       <MountedArtwork photo={piece} mountAspectRatio={MOUNT_ASPECT_RATIO} />
-      <Text variant="captionLabel" numberOfLines={1} style={styles.title}>
+      <Text variant="captionLabel" numberOfLines={isLargeText ? 2 : 1} style={styles.title}>
         {title}
       </Text>
       <Text variant="metadata" color="textSecondary" style={styles.metadata}>
-        {date} · {medium}
+        {[date, medium].join(isLargeText ? "\n" : " · ")}
       </Text>
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { filterPieces, type PieceFilter } from "@/domain/portfolio/piece";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { TabHeader } from "@/shared/ui/tab-header/TabHeader";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
 import type { Portfolio } from "../../hooks/portfolio-queries";
@@ -65,13 +66,17 @@ export const PortfolioGallery = ({ pieces, collections }: Portfolio): ReactEleme
         {collection && <CollectionHeader collection={collection} collections={collections} />}
       </View>
       {shownPieces.length === 0 ? (
-        <NoMatchState filter={filter} onChange={setFilter} />
+        <ScreenScroll>
+          <NoMatchState filter={filter} onChange={setFilter} />
+        </ScreenScroll>
       ) : (
         // A new filter starts again at the first page.
         <PieceGrid
           key={JSON.stringify(filter)}
           pieces={shownPieces}
-          footer={<GridFooter collectionId={filter.collectionId} />}
+          footer={
+            <GridFooter collectionId={filter.collectionId} canReorder={shownPieces.length > 1} />
+          }
         />
       )}
       {isFilterOpen && (
