@@ -6,7 +6,11 @@ const AUTO_SPOT_RADIUS_METERS = 150;
 const MERGE_RADIUS_METERS = 30;
 const SAVED_PLACE_RADIUS_METERS = 50;
 
-const findNearestSpot = (spots: Spot[], origin: Coordinates, radiusMeters: number): Spot | null => {
+const findNearestSpot = <T extends Spot>(
+  spots: T[],
+  origin: Coordinates,
+  radiusMeters: number,
+): T | null => {
   const nearestSpot = minBy(spots, (spot) => calculateDistanceMeters(origin, spot));
   return nearestSpot && calculateDistanceMeters(origin, nearestSpot) <= radiusMeters
     ? nearestSpot
@@ -18,8 +22,10 @@ export const findAutoSpot = (spots: Spot[], position: Coordinates): Spot | null 
   findNearestSpot(spots, position, AUTO_SPOT_RADIUS_METERS);
 
 /** Returns the saved spot that a new spot at `coordinates` would duplicate. */
-export const findMergeCandidate = (spots: Spot[], coordinates: Coordinates): Spot | null =>
-  findNearestSpot(spots, coordinates, MERGE_RADIUS_METERS);
+export const findMergeCandidate = <T extends Spot>(
+  spots: T[],
+  coordinates: Coordinates,
+): T | null => findNearestSpot(spots, coordinates, MERGE_RADIUS_METERS);
 
 export const excludeSavedPlaces = <T extends Coordinates & { id: string }>(
   places: T[],

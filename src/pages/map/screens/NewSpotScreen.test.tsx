@@ -3,7 +3,7 @@ import { offsetCoordinates } from "@test/builders/coordinates";
 import { buildSpot } from "@test/builders/records";
 import { fillField, pressButton, pressControl } from "@test/render-app";
 import { panMap, renderMapApp } from "@test/render-map";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import times from "lodash/times";
 import { countSpots, listSpots } from "@/lib/database/repositories/spot-repository";
 
@@ -61,6 +61,14 @@ it("keeps the typed name while the pin is moved", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Tram stop");
 });
 
+it("opens the pin picker when the map preview is pressed", async () => {
+  await renderMapApp("/spots/new");
+
+  fireEvent.press(screen.getByTestId("map-preview"));
+
+  expect(await screen.findByRole("button", { name: "Use this position" })).toBeOnTheScreen();
+});
+
 it("asks for a pin instead of using an approximate position", async () => {
   await renderMapApp("/spots/new", { accuracyMeters: 2000 });
 
@@ -112,6 +120,15 @@ it.each([
   await pressButton(choice);
 
   expect((await store.read(listSpots)).map(({ name }) => name)).toEqual(expectedNames);
+});
+
+it("names the spot that a merge kept", async () => {
+  await renderMapApp("/spots/new", { spots: [buildSpot(offsetCoordinates(CENTRAL_LISBON, 25))] });
+  await saveSpotNamed("Tram stop");
+
+  await pressButton("Merge");
+
+  expect(screen.getByText("Merged with Harbour wall")).toBeOnTheScreen();
 });
 
 describe("with ten saved spots", () => {

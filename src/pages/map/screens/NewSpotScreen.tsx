@@ -2,14 +2,16 @@ import { useQuery } from "@tanstack/react-query";
 import { type ComponentProps, type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { findMergeCandidate } from "@/domain/spots/spot-proximity";
+import type { SpotSummary } from "@/domain/spots/spot-summary";
 import { useAccount } from "@/lib/account/AccountContext";
-import { listSpots } from "@/lib/database/repositories/spot-repository";
+import { listSpotSummaries } from "@/lib/database/repositories/spot-repository";
 import { findPreciseCoordinates } from "@/lib/location/read-position";
 import type { MapCamera } from "@/lib/services/map-view.types";
 import { useServices } from "@/lib/services/ServicesContext";
 import { signalSpotEditorClose } from "@/lib/spots/spot-editor-signal";
 import { useSpotSummariesQuery } from "@/lib/spots/useSpotSummariesQuery";
 import { Screen } from "@/shared/ui/screen/Screen";
+import { showToast } from "@/shared/ui/toast-host/toast-store";
 import { type MergeChoice, MergeDialog } from "../components/merge-dialog/MergeDialog";
 import { SpotForm } from "../components/spot-form/SpotForm";
 import type { SpotFields } from "../form/spot-schema";
@@ -41,20 +43,22 @@ export const NewSpotScreen = ({
 
   useEffect(() => () => signalSpotEditorClose(resultSpotIdRef.current), []);
 
-  const requestMergeChoice = async (spotName: string): Promise<MergeChoice> => {
-    const choice = await new Promise<MergeChoice>((onChoose) =>
-      setMergePrompt({ spotName, onChoose }),
-    );
+  const requestMergeChoice = async (spot: SpotSummary): Promise<MergeChoice> => {
+    const choice = await new Promise<MergeChoice>((onChoose) => setMergePrompt({ spot, onChoose }));
     setMergePrompt(null);
     return choice;
   };
 
   const createOrMergeSpot = async (fields: SpotFields): Promise<string | null> => {
-    const existingSpot = findMergeCandidate(await store.read(listSpots), fields);
+    const existingSpot = findMergeCandidate(await store.read(listSpotSummaries), fields);
     if (existingSpot !== null) {
-      const choice = await requestMergeChoice(existingSpot.name);
-      if (choice !== "keepBoth") {
-        return choice === "merge" ? existingSpot.id : null;
+      const choice = await requestMergeChoice(existingSpot);
+      if (choice === "cancel") {
+        return null;
+      }
+      if (choice === "merge") {
+        showToast({ message: t("spots.merge.done", { name: existingSpot.name }) });
+        return existingSpot.id;
       }
     }
     return createSpot({ ...fields, externalPlaceId: null });

@@ -45,6 +45,8 @@ export const spots = {
     open: "View spot",
     edit: "Edit spot",
     showOnMap: "Show on my map",
+    expandNotes: "Read more",
+    collapseNotes: "Show less",
     timeline: "Timeline",
     noVisits: {
       title: "No visits yet",
@@ -63,7 +65,7 @@ export const spots = {
   editor: {
     newTitle: "New spot",
     name: "Name",
-    namePlaceholder: "What you call this place",
+    namePlaceholder: "What you call it",
     nameRequired: "Give this spot a name",
     type: "Type",
     notes: "Notes",
@@ -81,11 +83,11 @@ export const spots = {
     confirmPin: "Use this position",
   },
   merge: {
-    title: "Merge with {{name}}?",
-    message:
-      "You already have a spot a few steps from here. Merging keeps {{name}} as it is, with its notes and visits, and adds no new spot.",
+    title: "Merge with this spot?",
+    message: "It is only a few steps away. Merging keeps it as it is and adds no new spot.",
     confirm: "Merge",
     keepBoth: "Keep both",
+    done: "Merged with {{name}}",
   },
   comparison: {
     title: "Then and now",

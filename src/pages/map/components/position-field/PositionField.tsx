@@ -1,7 +1,7 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import type { Coordinates, SpotType } from "@/domain/records/spot";
 import { Card } from "@/shared/ui/card/Card";
 import { FieldError } from "@/shared/ui/field-error/FieldError";
@@ -30,7 +30,12 @@ export const PositionField = ({
   return (
     <View style={styles.field}>
       <Card style={styles.card}>
-        {coordinates && <StaticMap coordinates={coordinates} spotType={spotType} />}
+        {coordinates && (
+          // Screen readers and keyboards use the row below, which has the same action.
+          <Pressable testID="map-preview" accessible={false} tabIndex={-1} onPress={onPress}>
+            <StaticMap coordinates={coordinates} spotType={spotType} />
+          </Pressable>
+        )}
         <View style={styles.row}>
           <LinkRow
             icon={MapPin}
