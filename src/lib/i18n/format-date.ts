@@ -19,6 +19,7 @@ const DATE_STYLES = {
   dayMonth: { day: "numeric", month: "short" },
   dayMonthYear: { day: "numeric", month: "short", year: "numeric" },
   month: { month: "long" },
+  shortMonthYear: { month: "short", year: "numeric" },
   monthYear: { month: "long", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

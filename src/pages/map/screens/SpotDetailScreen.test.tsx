@@ -42,6 +42,30 @@ it("totals the time spent there", async () => {
   expect(screen.getByText("3 h")).toBeOnTheScreen();
 });
 
+it("gives the month and year of a last visit in an earlier year", async () => {
+  await renderMapApp(SPOT_URL, { spots: [SPOT], sessions: SESSIONS.slice(0, 1) });
+
+  expect(screen.getByText("Oct 2026")).toBeOnTheScreen();
+});
+
+describe("with long notes", () => {
+  const spots = [{ ...SPOT, notes: `${"Shade until eleven. ".repeat(10)}Bring water.` }];
+
+  it("hides their end", async () => {
+    await renderMapApp(SPOT_URL, { spots });
+
+    expect(screen.getByText(/Shade until eleven/)).not.toHaveTextContent(/Bring water/);
+  });
+
+  it("shows their end on request", async () => {
+    await renderMapApp(SPOT_URL, { spots });
+
+    await pressButton("Read more");
+
+    expect(screen.getByText(/Bring water/)).toBeOnTheScreen();
+  });
+});
+
 it("explains a timeline without visits", async () => {
   await renderMapApp(SPOT_URL, { spots: [SPOT] });
 
@@ -127,7 +151,7 @@ describe("after Premium expires with twelve spots", () => {
 
     await pressButton("My spots");
 
-    expect(screen.getByText("12 of 10 saved")).toBeOnTheScreen();
+    expect(screen.getByText("12 saved")).toBeOnTheScreen();
   });
 
   it("starts a session at the twelfth spot", async () => {

@@ -8,6 +8,7 @@ import { formatDistance } from "@/lib/i18n/format-distance";
 import { useProfile } from "@/lib/settings/user-settings";
 import { SpotThumbnail } from "@/shared/components/spot-thumbnail/SpotThumbnail";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
 
 type SpotRowProps = {
@@ -27,6 +28,13 @@ export const SpotRow = ({
 }: SpotRowProps): ReactElement => {
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
+  const isLargeText = useIsLargeText();
+
+  const distanceLabel = position && (
+    <Text variant="metadata" color="textSecondary">
+      {formatDistance(calculateDistanceMeters(position, spot), unitSystem)}
+    </Text>
+  );
 
   return (
     <View style={styles.row}>
@@ -38,12 +46,9 @@ export const SpotRow = ({
         <Text variant="caption" color="textSecondary">
           {t(`spots.types.${spot.type}`)} · {t("spots.visitCount", { count: spot.visitCount })}
         </Text>
+        {isLargeText && distanceLabel}
       </View>
-      {position && (
-        <Text variant="metadata" color="textSecondary">
-          {formatDistance(calculateDistanceMeters(position, spot), unitSystem)}
-        </Text>
-      )}
+      {!isLargeText && distanceLabel}
       {children}
     </View>
   );

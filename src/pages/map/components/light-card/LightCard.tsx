@@ -8,9 +8,11 @@ import type { Coordinates } from "@/domain/records/spot";
 import { formatTime } from "@/lib/i18n/format-date";
 import { formatBearing } from "@/lib/i18n/format-distance";
 import { usePosition } from "@/lib/location/usePosition";
+import { SplitRow } from "@/shared/components/split-row/SplitRow";
 import { useCurrentMinute } from "@/shared/hooks/useCurrentMinute";
 import { Card } from "@/shared/ui/card/Card";
 import { Text } from "@/shared/ui/text/Text";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { SPACING } from "@/theme/layout.constant";
 import { SunChart } from "../sun-chart/SunChart";
 
@@ -25,6 +27,7 @@ const EVENT_COLUMNS = [
 
 export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactElement => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const { position } = usePosition();
   const daylight = calculateDaylight(coordinates, now);
@@ -40,7 +43,7 @@ export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactE
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <SplitRow>
         <Text role="heading" variant="section">
           {t("map.light.title")}
         </Text>
@@ -52,12 +55,12 @@ export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactE
               })
             : t("map.light.sunDown")}
         </Text>
-      </View>
+      </SplitRow>
       {chart && <SunChart chart={chart} />}
       {columns.length > 0 && (
-        <View style={styles.events}>
+        <View style={!isLargeText && styles.columns}>
           {columns.map(({ name, align, time }) => (
-            <View key={name} accessible style={styles.event}>
+            <View key={name} accessible style={isLargeText ? styles.row : styles.column}>
               <Text variant="label" align={align}>
                 {formatTime(time.toISOString())}
               </Text>
@@ -82,13 +85,7 @@ export const LightCard = ({ coordinates }: { coordinates: Coordinates }): ReactE
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
-  header: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-  },
-  events: { flexDirection: "row", gap: SPACING.xs },
-  event: { flexGrow: 1, flexShrink: 1 },
+  columns: { flexDirection: "row", gap: SPACING.xs },
+  column: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.md },
 });

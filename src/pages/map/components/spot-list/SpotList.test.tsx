@@ -4,6 +4,7 @@ import { buildSpot } from "@test/builders/records";
 import { flushUpdates, pressButton } from "@test/render-app";
 import { panMap, renderMapApp } from "@test/render-map";
 import { act, screen } from "@testing-library/react-native";
+import times from "lodash/times";
 
 const SPOTS = [
   buildSpot({ name: "Reed beds", ...offsetCoordinates(CENTRAL_LISBON, 4800) }),
@@ -37,6 +38,14 @@ it.each([
   await pressButton("My spots");
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("omits the free limit from a count that exceeds it", async () => {
+  await renderMapApp("/map", { spots: times(11, () => buildSpot()) });
+
+  await pressButton("My spots");
+
+  expect(screen.getByText("11 saved")).toBeOnTheScreen();
 });
 
 it("explains spots when there are none", async () => {

@@ -27,6 +27,7 @@ import { EaselIllustration } from "@/shared/ui/easel-illustration/EaselIllustrat
 import { EmptyState } from "@/shared/ui/empty-state/EmptyState";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
+import { ScreenScroll } from "@/shared/ui/screen-scroll/ScreenScroll";
 import { TabHeader } from "@/shared/ui/tab-header/TabHeader";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
@@ -43,6 +44,7 @@ export const SpotList = ({ spots, onShowMap }: SpotListProps): ReactElement => {
   const { position } = usePosition({ isTracking: useIsFocused() });
   const addSpot = useAddSpot();
   const counts = { spotCount: spots.length, limit: PLAN_LIMITS[plan].savedSpots };
+  const isWithinFreeLimit = plan === "free" && counts.spotCount <= counts.limit;
 
   const offlineNotice = (
     <View style={styles.offlineNotice}>
@@ -63,7 +65,10 @@ export const SpotList = ({ spots, onShowMap }: SpotListProps): ReactElement => {
   return (
     <>
       <TabHeader
-        overline={t(plan === "free" ? "spots.list.savedOfLimit" : "spots.list.savedCount", counts)}
+        overline={t(
+          isWithinFreeLimit ? "spots.list.savedOfLimit" : "spots.list.savedCount",
+          counts,
+        )}
         title={t("spots.list.title")}
       >
         {isOnline && (
@@ -83,31 +88,33 @@ export const SpotList = ({ spots, onShowMap }: SpotListProps): ReactElement => {
           />
         )}
       </TabHeader>
-      <FlashList
-        data={sortSpots(spots, position)}
-        keyExtractor={(spot) => spot.id}
-        renderItem={({ item: spot }) => (
-          <Touchable onPress={() => router.navigate(`/spots/${spot.id}`)}>
-            <SpotRow spot={spot} position={position} thumbnailSize={THUMBNAIL_SIZE} />
-          </Touchable>
-        )}
-        // The default would scroll after the first row when a new position reorders the list.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={isOnline ? null : offlineNotice}
-        ListEmptyComponent={
-          <View style={styles.emptyState}>
-            <EmptyState
-              illustration={<EaselIllustration icon={MapPin} />}
-              title={t("spots.list.empty.title")}
-              message={t("spots.list.empty.message")}
-            >
-              <Button label={t("spots.add")} icon={Plus} variant="secondary" onPress={addSpot} />
-            </EmptyState>
-          </View>
-        }
-        contentContainerStyle={styles.content}
-      />
+      {spots.length === 0 ? (
+        <ScreenScroll contentContainerStyle={styles.content}>
+          {!isOnline && offlineNotice}
+          <EmptyState
+            illustration={<EaselIllustration icon={MapPin} />}
+            title={t("spots.list.empty.title")}
+            message={t("spots.list.empty.message")}
+          >
+            <Button label={t("spots.add")} icon={Plus} variant="secondary" onPress={addSpot} />
+          </EmptyState>
+        </ScreenScroll>
+      ) : (
+        <FlashList
+          data={sortSpots(spots, position)}
+          keyExtractor={(spot) => spot.id}
+          renderItem={({ item: spot }) => (
+            <Touchable onPress={() => router.navigate(`/spots/${spot.id}`)}>
+              <SpotRow spot={spot} position={position} thumbnailSize={THUMBNAIL_SIZE} />
+            </Touchable>
+          )}
+          // The default would scroll after the first row when a new position reorders the list.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={isOnline ? null : offlineNotice}
+          contentContainerStyle={styles.content}
+        />
+      )}
       <StartSessionButton />
     </>
   );
@@ -125,5 +132,4 @@ const styles = StyleSheet.create({
     backgroundColor: "transparent",
   },
   nearbyLabel: { flexShrink: 1 },
-  emptyState: { paddingTop: SPACING.xxl },
 });

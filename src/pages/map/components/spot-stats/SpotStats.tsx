@@ -2,14 +2,19 @@ import { minutesInHour } from "date-fns/constants";
 import sumBy from "lodash/sumBy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getSessionDate } from "@/domain/time/local-date";
-import { formatShortDate } from "@/lib/i18n/format-date";
+import type { LocalDate } from "@/domain/records/synced-record";
+import { getSessionDate, getYear } from "@/domain/time/local-date";
+import { formatDate } from "@/lib/i18n/format-date";
 import { formatDuration, formatMinutes, formatNumber } from "@/lib/i18n/format-number";
 import { useToday } from "@/shared/hooks/useToday";
 import { StatRow } from "@/shared/ui/stat-row/StatRow";
 import type { SpotHistory } from "../../hooks/useSpotHistoryQuery";
 
 const MAX_UNROUNDED_MINUTES = 120;
+
+// A date with both its day and its year does not fit in a column on a narrow phone.
+const formatVisitDate = (date: LocalDate, today: LocalDate): string =>
+  formatDate(date, getYear(date) === getYear(today) ? "dayMonth" : "shortMonthYear");
 
 export const SpotStats = ({ visits }: Pick<SpotHistory, "visits">): ReactElement => {
   const { t } = useTranslation();
@@ -30,7 +35,7 @@ export const SpotStats = ({ visits }: Pick<SpotHistory, "visits">): ReactElement
         },
         {
           value: lastVisit
-            ? formatShortDate(getSessionDate(lastVisit.session), today)
+            ? formatVisitDate(getSessionDate(lastVisit.session), today)
             : t("spots.stats.none"),
           label: t("spots.stats.lastVisit"),
         },

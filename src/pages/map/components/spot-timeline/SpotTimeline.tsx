@@ -7,11 +7,11 @@ import { Divider } from "@/shared/ui/divider/Divider";
 import { EmptyState } from "@/shared/ui/empty-state/EmptyState";
 import { SectionHeader } from "@/shared/ui/section-header/SectionHeader";
 import { SketchesIllustration } from "@/shared/ui/sketches-illustration/SketchesIllustration";
-import { Text } from "@/shared/ui/text/Text";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
 import type { SpotHistory } from "../../hooks/useSpotHistoryQuery";
 import { LightCard } from "../light-card/LightCard";
 import { LocationTitle } from "../location-title/LocationTitle";
+import { SpotNotes } from "../spot-notes/SpotNotes";
 import { SpotStats } from "../spot-stats/SpotStats";
 import { ThenAndNow } from "../then-and-now/ThenAndNow";
 
@@ -31,11 +31,7 @@ export const SpotTimeline = ({ spot, visits }: SpotHistory): ReactElement => {
         <View style={styles.header}>
           <View style={styles.title}>
             <LocationTitle location={spot} />
-            {spot.notes !== "" && (
-              <Text variant="caption" color="textSecondary" selectable>
-                {spot.notes}
-              </Text>
-            )}
+            {spot.notes !== "" && <SpotNotes notes={spot.notes} />}
           </View>
           {hasVisits && <SpotStats visits={visits} />}
           {hasVisits && <ThenAndNow spot={spot} visits={visits} />}
