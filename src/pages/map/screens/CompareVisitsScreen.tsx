@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { findOutermostVisits, listArtworkVisits } from "@/domain/spots/spot-visits";
 import { usePlan } from "@/lib/billing/usePlan";
 import { QueryContent } from "@/shared/components/query-content/QueryContent";
@@ -33,7 +34,7 @@ export const CompareVisitsScreen = ({ spotId }: { spotId: string }): ReactElemen
     }
     if (plan === "free") {
       return (
-        <ScreenScroll>
+        <ScreenScroll contentContainerStyle={styles.lockedContent}>
           <LockedComparison pair={pair} />
         </ScreenScroll>
       );
@@ -41,14 +42,23 @@ export const CompareVisitsScreen = ({ spotId }: { spotId: string }): ReactElemen
     return <VisitComparison visits={visits} initialPair={pair} />;
   };
 
+  const skeleton = (
+    <ScreenScroll>
+      <Skeleton flex={1} />
+      <Skeleton flex={1} />
+    </ScreenScroll>
+  );
+
   return (
     <ColorSchemeContext value="dark">
       <Screen>
         <ScreenHeader title={t("spots.comparison.title")} exitType="close" />
-        <QueryContent query={historyQuery} skeleton={<Skeleton flex={1} />}>
+        <QueryContent query={historyQuery} skeleton={skeleton}>
           {renderComparison}
         </QueryContent>
       </Screen>
     </ColorSchemeContext>
   );
 };
+
+const styles = StyleSheet.create({ lockedContent: { justifyContent: "center" } });

@@ -9,11 +9,12 @@ import { Text } from "@/shared/ui/text/Text";
 import { SPACING } from "@/theme/layout.constant";
 import { formatArtworkLabel } from "../../visits/format-visit";
 
-type ComparisonPaneProps = { side: ComparisonSide; visit: ArtworkVisit };
+type ComparisonPaneProps = { side: ComparisonSide; visit: ArtworkVisit; isSideBySide: boolean };
 
 export const ComparisonPane = ({
   side,
   visit: { session, artwork },
+  isSideBySide,
 }: ComparisonPaneProps): ReactElement => {
   const { t } = useTranslation();
   const date = formatDate(getSessionDate(session), "dayMonthYear");
@@ -25,20 +26,18 @@ export const ComparisonPane = ({
         size="full"
         contentFit="contain"
         accessibilityLabel={formatArtworkLabel(side, session)}
-        style={styles.artwork}
+        style={[styles.artwork, { aspectRatio: artwork.width / artwork.height }]}
       />
-      <Text
-        variant="metadata"
-        color="textSecondary"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-      >
-        {t("spots.comparison.caption", { side: t(`spots.comparison.sides.${side}`), date })} ·{" "}
+      <Text variant="metadata" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+        {t("spots.comparison.caption", { side: t(`spots.comparison.sides.${side}`), date })}
+        {isSideBySide ? "\n" : " · "}
         {t(`common.media.${session.medium}`)}
       </Text>
     </View>
   );
 };
 
-const styles = StyleSheet.create({ pane: { flex: 1, gap: SPACING.xs }, artwork: { flex: 1 } });
+const styles = StyleSheet.create({
+  pane: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+  artwork: { width: "100%", flexShrink: 1 },
+});

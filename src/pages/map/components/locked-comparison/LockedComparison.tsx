@@ -75,7 +75,13 @@ const createStyles = (colors: Colors) =>
       justifyContent: "center",
       paddingVertical: SPACING.xs,
     },
-    print: { width: 116, height: 88, borderWidth: 4, borderColor: PIGMENTS.white },
+    print: {
+      width: 116,
+      height: 88,
+      borderWidth: 4,
+      borderColor: PIGMENTS.white,
+      backgroundColor: PIGMENTS.white,
+    },
     lock: {
       position: "absolute",
       padding: SPACING.sm,

@@ -35,6 +35,7 @@ export const VisitComparison = ({ visits, initialPair }: VisitComparisonProps): 
     visits.find(({ session }) => session.id === chosenSessionIds[side]) ?? initialPair[side];
   const pair = { earlier: getVisit("earlier"), later: getVisit("later") };
   const isSideBySide = Object.values(pair).every(({ artwork }) => artwork.height > artwork.width);
+  const hasOtherVisits = visits.length > COMPARISON_SIDES.length;
 
   const chooseVisit = (visit: ArtworkVisit): void => {
     const { earlier, later } = replaceVisit(pair, editedSide, visit);
@@ -46,11 +47,11 @@ export const VisitComparison = ({ visits, initialPair }: VisitComparisonProps): 
     <View style={[styles.comparison, { paddingBottom: insets.bottom + SPACING.md }]}>
       <View style={[styles.panes, isSideBySide && styles.sideBySidePanes]}>
         {COMPARISON_SIDES.map((side) => (
-          <ComparisonPane key={side} side={side} visit={pair[side]} />
+          <ComparisonPane key={side} side={side} visit={pair[side]} isSideBySide={isSideBySide} />
         ))}
       </View>
-      <View style={styles.toolbar}>
-        {visits.length > COMPARISON_SIDES.length && (
+      <View style={[styles.toolbar, !hasOtherVisits && styles.centeredToolbar]}>
+        {hasOtherVisits && (
           <ChipGroup>
             {COMPARISON_SIDES.map((side) => {
               const label = t(`spots.comparison.sides.${side}`);
@@ -71,7 +72,7 @@ export const VisitComparison = ({ visits, initialPair }: VisitComparisonProps): 
           {formatVisitInterval(pair)}
         </Text>
       </View>
-      {visits.length > COMPARISON_SIDES.length && (
+      {hasOtherVisits && (
         <VisitStrip visits={visits} pair={pair} editedSide={editedSide} onChoose={chooseVisit} />
       )}
     </View>
@@ -89,4 +90,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingHorizontal: SCREEN_GUTTER,
   },
+  centeredToolbar: { justifyContent: "center" },
 });
