@@ -2,23 +2,22 @@ import { useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MapPadding } from "@/lib/services/map-view.types";
-import { useWindowClass } from "./useWindowClass";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 
-const TOOLBAR_HEIGHT = 60;
+const REGULAR_TEXT_SIZES = { toolbarHeight: 60, nearbySheetRatio: 0.42, detailContentHeight: 430 };
+// Large text can wrap the toolbar onto a second row, and stacks the content of each sheet.
+const LARGE_TEXT_SIZES = { toolbarHeight: 112, nearbySheetRatio: 0.56, detailContentHeight: 860 };
 // The strip of map that stays uncovered: room for a pin or the start button, and the attribution.
 const MIN_VISIBLE_MAP_HEIGHT = 110;
-const NEARBY_SHEET_HEIGHT_RATIO = 0.42;
-const MIN_NEARBY_SHEET_HEIGHT = 260;
+const MIN_NEARBY_SHEET_HEIGHT = 268;
 const CREDIT_HEIGHT = 24;
-const DETAIL_SHEET_HEIGHT = 430;
 const PIN_CLEARANCE = 24;
 
 export type MapLayout = {
   mapHeight: number;
   nearbySheetHeight: number;
   maxSheetHeight: number;
-  /** False on a short phone, where the button would cover most of the map above Nearby. */
-  canShowStartWithNearby: boolean;
   nearbyPadding: MapPadding;
   placePadding: MapPadding;
   spotPadding: MapPadding;
@@ -30,22 +29,22 @@ export const useMapLayout = (): MapLayout => {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { isShort } = useWindowClass();
+  const sizes = useIsLargeText() ? LARGE_TEXT_SIZES : REGULAR_TEXT_SIZES;
   const [mapHeight, setMapHeight] = useState(windowHeight);
 
-  const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
+  const toolbarBottom = insets.top + sizes.toolbarHeight;
   const maxSheetHeight = mapHeight - toolbarBottom - MIN_VISIBLE_MAP_HEIGHT;
   const nearbySheetHeight = Math.min(
     maxSheetHeight,
-    Math.max(MIN_NEARBY_SHEET_HEIGHT, Math.round(mapHeight * NEARBY_SHEET_HEIGHT_RATIO)),
+    Math.max(MIN_NEARBY_SHEET_HEIGHT, Math.round(mapHeight * sizes.nearbySheetRatio)),
   );
-  const detailSheetHeight = Math.min(maxSheetHeight, DETAIL_SHEET_HEIGHT);
+  const detailSheetHeight = Math.min(maxSheetHeight, sizes.detailContentHeight);
   const sidePadding = { left: PIN_CLEARANCE, right: PIN_CLEARANCE };
 
   return {
     mapHeight,
     nearbySheetHeight,
     maxSheetHeight,
-    canShowStartWithNearby: !isShort,
     nearbyPadding: {
       ...sidePadding,
       top: toolbarBottom + PIN_CLEARANCE,

@@ -86,6 +86,7 @@ export const useMapSelection = ({
       const expansionZoom = spotIndex.getExpansionZoom(clusterId);
       if (expansionZoom > MAX_EXPANSION_ZOOM) {
         setSelection({ type: "cluster", spots: spotIndex.listClusterSpots(clusterId) });
+        moveCamera(coordinates, zoom, placePadding);
       } else {
         setSelection(null);
         moveCamera(coordinates, expansionZoom + EXPANSION_ZOOM_MARGIN, padding);

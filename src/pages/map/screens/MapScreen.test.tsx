@@ -161,6 +161,14 @@ describe("pins", () => {
     expect(screen.getByRole("heading", { name: "Harbour wall" })).toBeOnTheScreen();
   });
 
+  it("centers on a cluster that no zoom separates", async () => {
+    const { services } = await renderMapApp("/map", { spots: [HARBOUR_WALL, buildNeighbor(0)] });
+
+    await pressButton("2 spots");
+
+    expect(services.map.cameraMoves.at(-1)?.center.lat).toBeCloseTo(38.7066, 4);
+  });
+
   it("closes the sheet of a spot that was deleted", async () => {
     await renderMapApp("/map", RECORDS);
     await pressButton("Harbour wall, 2 visits");

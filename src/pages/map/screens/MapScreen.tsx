@@ -6,7 +6,7 @@ import { QueryContent } from "@/shared/components/query-content/QueryContent";
 import { useAndroidBack } from "@/shared/hooks/useAndroidBack";
 import { useIsOnline } from "@/shared/hooks/useIsOnline";
 import { Screen } from "@/shared/ui/screen/Screen";
-import { Skeleton } from "@/shared/ui/skeleton/Skeleton";
+import { MapSkeleton } from "../components/map-skeleton/MapSkeleton";
 import { SpotList } from "../components/spot-list/SpotList";
 import { SpotMap } from "../components/spot-map/SpotMap";
 
@@ -41,7 +41,7 @@ export const MapScreen = ({ isNearbyRequested, linkedSpotId }: MapScreenProps): 
 
   return (
     <Screen>
-      <QueryContent query={spotsQuery} skeleton={<Skeleton flex={1} />}>
+      <QueryContent query={spotsQuery} skeleton={<MapSkeleton />}>
         {(spots) =>
           isListRequested || !isOnline ? (
             <SpotList spots={spots} onShowMap={showMap} />

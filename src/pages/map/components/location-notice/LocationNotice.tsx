@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { usePosition } from "@/lib/location/usePosition";
 import { usePermission } from "@/lib/queries/usePermission";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import { Button } from "@/shared/ui/button/Button";
 import { useLocateUser } from "../../hooks/useLocateUser";
 import { MapBanner } from "../map-banner/MapBanner";
@@ -11,6 +12,7 @@ import { MapBanner } from "../map-banner/MapBanner";
 /** Offers the way to a precise position, while location is denied or approximate. */
 export const LocationNotice = (): ReactElement | null => {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const { status } = usePosition();
   const { openSettings } = usePermission("location");
   const locateUser = useLocateUser();
@@ -20,7 +22,7 @@ export const LocationNotice = (): ReactElement | null => {
       return (
         <Button
           label={t("map.location.enable")}
-          icon={LocateFixed}
+          icon={isNarrow ? undefined : LocateFixed}
           variant="secondary"
           size="compact"
           onPress={locateUser}

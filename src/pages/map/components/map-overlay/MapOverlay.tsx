@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StartSessionButton } from "@/shared/components/start-session-button/StartSessionButton";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import { Button } from "@/shared/ui/button/Button";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
 import type { BaseMap } from "../../hooks/useBaseMap";
@@ -19,7 +20,6 @@ type MapOverlayProps = {
   /** The top edge of the open sheet, or null when none is open. */
   sheetPosition: SharedValue<number> | null;
   hasSelection: boolean;
-  hasStartButton: boolean;
   onSearchArea: (() => void) | null;
   /** The toolbar. */
   children: ReactNode;
@@ -30,13 +30,15 @@ export const MapOverlay = ({
   baseMap,
   sheetPosition,
   hasSelection,
-  hasStartButton,
   onSearchArea,
   children,
 }: MapOverlayProps): ReactElement => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const { isShort } = useWindowClass();
+  // Above a sheet on a short phone, notices and the start button would cover most of the map.
+  const hasNoticeSpace = sheetPosition === null || !isShort;
   // An expanded sheet can leave too little room under the notices.
   const [hasButtonSpace, setHasButtonSpace] = useState(true);
   const uncoveredArea = useAnimatedStyle(() => ({
@@ -48,18 +50,18 @@ export const MapOverlay = ({
       <Animated.View pointerEvents="box-none" style={[styles.area, uncoveredArea]}>
         <View style={[styles.controls, { paddingTop: insets.top + SPACING.md }]}>
           {children}
-          {!hasSelection && (
+          {!hasSelection && onSearchArea && (
+            <Button
+              label={t("map.nearby.searchArea")}
+              icon={Search}
+              variant="secondary"
+              size="compact"
+              onPress={onSearchArea}
+              style={styles.searchButton}
+            />
+          )}
+          {!hasSelection && hasNoticeSpace && (
             <>
-              {onSearchArea && (
-                <Button
-                  label={t("map.nearby.searchArea")}
-                  icon={Search}
-                  variant="secondary"
-                  size="compact"
-                  onPress={onSearchArea}
-                  style={styles.searchButton}
-                />
-              )}
               <LocationNotice />
               <BaseMapNotice baseMap={baseMap} />
               <View
@@ -68,7 +70,7 @@ export const MapOverlay = ({
                 }
                 style={styles.startArea}
               >
-                {hasStartButton && hasButtonSpace && <StartSessionButton />}
+                {hasButtonSpace && <StartSessionButton />}
               </View>
             </>
           )}

@@ -8,11 +8,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Coordinates } from "@/domain/records/spot";
 import { usePosition } from "@/lib/location/usePosition";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import { Chip } from "@/shared/ui/chip/Chip";
 import { IconButton } from "@/shared/ui/icon-button/IconButton";
 import { SPACING } from "@/theme/layout.constant";
 import { useLocateUser } from "../../hooks/useLocateUser";
-import { useWindowClass } from "../../hooks/useWindowClass";
 
 type MapToolbarProps = {
   isNearbyOpen: boolean;

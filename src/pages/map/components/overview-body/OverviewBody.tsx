@@ -4,10 +4,10 @@ import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import type { LabeledAction } from "@/shared/ui/action.types";
 import { Button } from "@/shared/ui/button/Button";
 import { SPACING } from "@/theme/layout.constant";
-import { useWindowClass } from "../../hooks/useWindowClass";
 import { type NamedLocation, openInMaps } from "../../links/open-in-maps";
 import { LightCard } from "../light-card/LightCard";
 

@@ -12,13 +12,14 @@ import type { Place } from "@/lib/api/generated/types.gen";
 import { formatBearing, formatDistance } from "@/lib/i18n/format-distance";
 import { useProfile } from "@/lib/settings/user-settings";
 import { SpotThumbnail } from "@/shared/components/spot-thumbnail/SpotThumbnail";
+import { useWindowClass } from "@/shared/hooks/useWindowClass";
 import { Icon } from "@/shared/ui/icon/Icon";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { Colors } from "@/theme/colors.constant";
+import { useIsLargeText } from "@/theme/hooks/useIsLargeText";
 import { useStyles } from "@/theme/hooks/useStyles";
 import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
-import { useWindowClass } from "../../hooks/useWindowClass";
 
 const THUMBNAIL_SIZE = 44;
 
@@ -33,6 +34,7 @@ export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
   const { isNarrow } = useWindowClass();
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
   const route = position && {
     distanceMeters: calculateDistanceMeters(position, place),
@@ -40,6 +42,21 @@ export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps
   };
   const minutes = route && estimateWalkingMinutes(route.distanceMeters);
   const typeLabel = t(`spots.types.${place.type}`);
+
+  const routeLabel = route && (
+    <View style={styles.route}>
+      <View
+        role="img"
+        aria-label={formatBearing(route.bearing)}
+        style={{ transform: [{ rotate: `${route.bearing}deg` }] }}
+      >
+        <Icon icon={Navigation2} size={14} color="textSecondary" />
+      </View>
+      <Text variant="metadata" color="textSecondary">
+        {formatDistance(route.distanceMeters, unitSystem)}
+      </Text>
+    </View>
+  );
 
   return (
     <Touchable
@@ -55,21 +72,9 @@ export const PlaceRow = ({ place, position, isSelected, onPress }: PlaceRowProps
         <Text variant="caption" color="textSecondary">
           {minutes ? `${typeLabel} · ${t("map.walkingTime", { minutes })}` : typeLabel}
         </Text>
+        {isLargeText && routeLabel}
       </View>
-      {route && (
-        <View style={styles.route}>
-          <View
-            role="img"
-            aria-label={formatBearing(route.bearing)}
-            style={{ transform: [{ rotate: `${route.bearing}deg` }] }}
-          >
-            <Icon icon={Navigation2} size={14} color="textSecondary" />
-          </View>
-          <Text variant="metadata" color="textSecondary">
-            {formatDistance(route.distanceMeters, unitSystem)}
-          </Text>
-        </View>
-      )}
+      {!isLargeText && routeLabel}
     </Touchable>
   );
 };

@@ -135,7 +135,6 @@ export const SpotMap = ({
         baseMap={baseMap}
         sheetPosition={isNearbyOpen || selection ? sheetPosition : null}
         hasSelection={selection !== null}
-        hasStartButton={!isNearbyOpen || layout.canShowStartWithNearby}
         onSearchArea={isNearbyOpen && hasPanned ? () => searchAround(visibleCenter) : null}
       >
         <MapToolbar
