@@ -117,7 +117,7 @@ export const photos = {
   },
   errors: {
     offline: "The full-size photo is not on this phone yet. Needs connection.",
-    notUploaded: "Your other device has not backed this photo up yet.",
+    notUploaded: "This photo is not on this phone, and has not been backed up.",
     server: "Pochade's server could not send this photo. Please try again.",
     unreadable: "This photo could not be opened.",
   },

@@ -90,6 +90,7 @@ export const sessions = {
   list: {
     title: "Sessions",
     search: "Search titles and notes",
+    searchPlaceholder: "Titles and notes",
     clearSearch: "Clear search",
     monthTotals_one: "1 session · {{duration}}",
     monthTotals_other: "{{count, number}} sessions · {{duration}}",

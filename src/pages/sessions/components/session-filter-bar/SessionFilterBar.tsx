@@ -45,7 +45,7 @@ export const SessionFilterBar = ({ filter, onChange }: SessionFilterBarProps): R
       <TextField
         label={t("sessions.list.search")}
         isLabelHidden
-        placeholder={t("sessions.list.search")}
+        placeholder={t("sessions.list.searchPlaceholder")}
         icon={Search}
         value={filter.searchText}
         onChangeText={(searchText) => onChange({ ...filter, searchText })}
