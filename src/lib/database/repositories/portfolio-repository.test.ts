@@ -4,7 +4,7 @@ import { type SeedRecords, seedRecords } from "@test/seed-records";
 import { openTestStore } from "@test/test-store";
 import { eq } from "drizzle-orm";
 import { photos } from "@/lib/database/schema/photos";
-import { listPortfolioPieces, movePiece } from "./portfolio-repository";
+import { countPortfolioPieces, listPortfolioPieces, movePiece } from "./portfolio-repository";
 import { deleteSession } from "./session-repository";
 import { deleteSpot } from "./spot-repository";
 
@@ -20,6 +20,14 @@ it("hides the pieces of a deleted session", async () => {
   await store.write((db) => deleteSession(db, "deleted"));
 
   expect(await store.read(listPortfolioPieces)).toMatchObject([{ sessionId: "kept" }]);
+});
+
+it("does not count the pieces of a deleted session", async () => {
+  const store = await openSeededStore(buildPortfolioRecords([{ id: "deleted" }, { id: "kept" }]));
+
+  await store.write((db) => deleteSession(db, "deleted"));
+
+  expect(await store.read(countPortfolioPieces)).toBe(1);
 });
 
 it("gives a piece no spot name after its spot is deleted", async () => {

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
+import { and, asc, count, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
 import omit from "lodash/omit";
 import { calculateMovedKeys, type ItemMove } from "@/domain/ordering/order-keys";
 import type { Piece } from "@/domain/portfolio/piece";
@@ -9,6 +9,8 @@ import { spots } from "@/lib/database/schema/spots";
 import { updatePhoto } from "./photo-repository";
 
 export const PIECE_TABLES = [photos, sessions, spots];
+
+const NO_LIMIT = -1;
 
 const { title, medium, palette, startedAt, utcOffsetMinutes } = getTableColumns(sessions);
 
@@ -25,6 +27,9 @@ const PIECE_COLUMNS = {
   spotName: spots.name,
 };
 
+const isLive = and(eq(photos.deleted, false), eq(sessions.deleted, false));
+const isStarred = eq(photos.inPortfolio, true);
+
 // The return type is Drizzle's query builder, which callers extend with an order and a limit.
 const selectPieces = (db: Database, condition?: SQL) =>
   db
@@ -32,14 +37,20 @@ const selectPieces = (db: Database, condition?: SQL) =>
     .from(sessions)
     .innerJoin(photos, eq(photos.sessionId, sessions.id))
     .leftJoin(spots, and(eq(spots.id, sessions.spotId), eq(spots.deleted, false)))
-    .where(and(eq(photos.deleted, false), eq(sessions.deleted, false), condition));
+    .where(and(isLive, condition));
 
 /** Returns the starred photos in the user's order. */
-export const listPortfolioPieces = (db: Database): Promise<Piece[]> =>
-  selectPieces(db, eq(photos.inPortfolio, true)).orderBy(
-    asc(photos.portfolioOrder),
-    asc(photos.id),
-  );
+export const listPortfolioPieces = (db: Database, limit = NO_LIMIT): Promise<Piece[]> =>
+  selectPieces(db, isStarred).orderBy(asc(photos.portfolioOrder), asc(photos.id)).limit(limit);
+
+export const countPortfolioPieces = async (db: Database): Promise<number> => {
+  const [row] = await db
+    .select({ pieceCount: count() })
+    .from(photos)
+    .innerJoin(sessions, eq(sessions.id, photos.sessionId))
+    .where(and(isLive, isStarred));
+  return row?.pieceCount ?? 0;
+};
 
 /** Returns one page of all session photos, starred or not, newest first. */
 export const listCandidatePieces = (

@@ -4,6 +4,7 @@ import type { Collection } from "@/domain/records/collection";
 import { useAccount } from "@/lib/account/AccountContext";
 import { listCollections } from "@/lib/database/repositories/collection-repository";
 import {
+  countPortfolioPieces,
   findPiece,
   listCandidatePieces,
   listPortfolioPieces,
@@ -13,20 +14,29 @@ import { collections } from "@/lib/database/schema/collections";
 import { buildLocalQueryOptions, type LocalQuery, useLocalQuery } from "@/lib/queries/local-query";
 
 const CANDIDATE_PAGE_SIZE = 90;
+const FIRST_PAGE_SIZE = 24;
 
-export type Portfolio = { pieces: Piece[]; collections: Collection[] };
+export type Portfolio = { pieces: Piece[]; pieceCount: number; collections: Collection[] };
 
 export type PieceDetails = { piece: Piece; collections: Collection[] };
 
-export const usePortfolioQuery = (): LocalQuery<Portfolio> =>
+export const usePortfolioQuery = (pieceLimit?: number): LocalQuery<Portfolio> =>
   useLocalQuery({
-    queryKey: ["portfolio"],
+    queryKey: ["portfolio", pieceLimit],
     tables: [...PIECE_TABLES, collections],
     read: async (db) => ({
-      pieces: await listPortfolioPieces(db),
+      pieces: await listPortfolioPieces(db, pieceLimit),
+      pieceCount: await countPortfolioPieces(db),
       collections: await listCollections(db),
     }),
   });
+
+/** Returns the first pieces while the rest are read, so a large portfolio opens as fast as a small one. */
+export const useProgressivePortfolioQuery = (): LocalQuery<Portfolio> => {
+  const firstPageQuery = usePortfolioQuery(FIRST_PAGE_SIZE);
+  const fullQuery = usePortfolioQuery();
+  return fullQuery.data === undefined && !fullQuery.isError ? firstPageQuery : fullQuery;
+};
 
 export const usePieceDetailsQuery = (photoId: string): LocalQuery<PieceDetails | null> =>
   useLocalQuery({

@@ -45,6 +45,20 @@ it("renders more pieces as the user scrolls", async () => {
   expect(await screen.findByText("Study 19")).toBeOnTheScreen();
 });
 
+it("filters the pieces beyond the first page too", async () => {
+  const studies = range(30).map(() => ({ medium: "ink" as const }));
+  await renderApp("/portfolio", {
+    isOnline: false,
+    ...buildPortfolioRecords([...studies, { title: "Blue jug", medium: "oil" }]),
+  });
+  await pressButton("Filter");
+
+  await pressControl("radio", "Oil");
+  await pressButton("Done");
+
+  expect(listPieceTitles()).toEqual(["Blue jug"]);
+});
+
 it("moves a piece with a screen reader action", async () => {
   await renderPortfolio();
 

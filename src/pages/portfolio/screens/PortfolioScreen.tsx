@@ -9,13 +9,13 @@ import { SCREEN_GUTTER, SPACING } from "@/theme/layout.constant";
 import { EmptyPortfolio } from "../components/empty-portfolio/EmptyPortfolio";
 import { GridSkeleton } from "../components/grid-skeleton/GridSkeleton";
 import { PortfolioGallery } from "../components/portfolio-gallery/PortfolioGallery";
-import { usePortfolioQuery } from "../hooks/portfolio-queries";
+import { useProgressivePortfolioQuery } from "../hooks/portfolio-queries";
 
 const SKELETON_CHIP_WIDTHS = [44, 72, 112];
 
 export const PortfolioScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const portfolioQuery = usePortfolioQuery();
+  const portfolioQuery = useProgressivePortfolioQuery();
 
   const skeleton = (
     <>

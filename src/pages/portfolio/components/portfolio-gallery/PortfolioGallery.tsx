@@ -18,7 +18,7 @@ import { GridFooter } from "../grid-footer/GridFooter";
 import { NoMatchState } from "../no-match-state/NoMatchState";
 import { PieceGrid } from "../piece-grid/PieceGrid";
 
-export const PortfolioGallery = ({ pieces, collections }: Portfolio): ReactElement => {
+export const PortfolioGallery = ({ pieces, pieceCount, collections }: Portfolio): ReactElement => {
   const { t } = useTranslation();
   const [chosenFilter, setFilter] = useState<PieceFilter>({});
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -26,7 +26,7 @@ export const PortfolioGallery = ({ pieces, collections }: Portfolio): ReactEleme
   const collection = collections.find(({ id }) => id === chosenFilter.collectionId);
   const filter = { ...chosenFilter, collectionId: collection?.id };
   const shownPieces = filterPieces(pieces, filter);
-  const total = t("portfolio.pieceCount", { count: pieces.length });
+  const total = t("portfolio.pieceCount", { count: pieceCount });
 
   return (
     <>
