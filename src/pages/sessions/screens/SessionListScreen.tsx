@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import isEqual from "lodash/isEqual";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -31,6 +32,7 @@ export const SessionListScreen = ({
   initialFilter: SessionFilter;
 }): ReactElement => {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const logPastSession = useLogPastSession();
   const [filter, setFilter] = useState(initialFilter);
   const [searchText] = useDebounce(filter.searchText.trim(), SEARCH_DEBOUNCE_MS);
@@ -73,7 +75,8 @@ export const SessionListScreen = ({
             <SessionMonthList
               key={JSON.stringify(appliedFilter)}
               months={months}
-              onEndReached={monthsQuery.loadNextPage}
+              // A covered list can measure zero high, and would then request every page.
+              onEndReached={() => isFocused && monthsQuery.loadNextPage()}
             />
           )
         }
