@@ -1,4 +1,5 @@
 import "tsx/cjs";
+import { existsSync } from "node:fs";
 import type { ExpoConfig } from "expo/config";
 import { type ConfigPlugin, withEntitlementsPlist } from "expo/config-plugins";
 import { version } from "./package.json";
@@ -119,6 +120,10 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
   });
 
 const assertProductionApiUrl = (apiUrl = ""): void => {
+  // Xcode and Gradle embed this config without NODE_ENV, so the app would lack that file's URL.
+  if (existsSync(".env.production")) {
+    throw new Error("Native builds do not read .env.production; move its variables to .env");
+  }
   if (!apiUrl.startsWith("https://") || !URL.canParse(apiUrl)) {
     throw new Error(
       `A production build needs EXPO_PUBLIC_API_URL set to the server's https:// URL; received "${apiUrl}"`,
@@ -127,7 +132,6 @@ const assertProductionApiUrl = (apiUrl = ""): void => {
 };
 
 export default (): ExpoConfig => {
-  // Xcode and Gradle embed this config without NODE_ENV, so they read .env but not .env.production.
   const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, "");
   if (process.env.NODE_ENV === "production") {
     assertProductionApiUrl(apiUrl);

@@ -1,3 +1,4 @@
+import fs from "node:fs";
 import createAppConfig from "../app.config";
 
 jest.mock("tsx/cjs", () => ({}));
@@ -16,6 +17,13 @@ describe("app config", () => {
       expect(createAppConfig).toThrow("A production build needs EXPO_PUBLIC_API_URL");
     },
   );
+
+  it("refuses a production build that has a .env.production file", () => {
+    setEnvironment("production", "https://api.pochade.test");
+    jest.spyOn(fs, "existsSync").mockReturnValueOnce(true);
+
+    expect(createAppConfig).toThrow("Native builds do not read .env.production");
+  });
 
   it("passes an https URL to a production build", () => {
     setEnvironment("production", "https://api.pochade.test");
