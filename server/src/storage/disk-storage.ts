@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs';
-import { mkdir, readFile, rename, rm } from 'node:fs/promises';
+import { constants, writeFile } from 'node:fs';
+import { mkdir, open, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { ObjectStorage } from './object-storage.js';
 
 const OWNER_ONLY_MODE = 0o700;
+// Without O_TRUNC, a repeated write leaves a complete object readable throughout.
+const DURABLE_WRITE_FLAGS = constants.O_WRONLY | constants.O_CREAT | constants.O_SYNC;
 
 // The writeFile of node:fs/promises returns to the event loop after each 512 KiB.
 const writeWholeFile = promisify(writeFile);
@@ -18,14 +19,11 @@ export class DiskStorage implements ObjectStorage {
   }
 
   async putObject(key: string, bytes: Buffer): Promise<void> {
-    const path = join(this.directory, key);
-    const temporaryPath = `${path}.${randomUUID()}.tmp`;
+    const file = await open(join(this.directory, key), DURABLE_WRITE_FLAGS);
     try {
-      await writeWholeFile(temporaryPath, bytes, { flush: true });
-      await rename(temporaryPath, path);
-    } catch (error) {
-      await rm(temporaryPath, { force: true });
-      throw error;
+      await writeWholeFile(file.fd, bytes);
+    } finally {
+      await file.close();
     }
   }
 

@@ -3,7 +3,7 @@ export abstract class ObjectStorage {
   /** Must precede `putObject` of a key directly under `${prefix}/`. Succeeds when repeated. */
   abstract createPrefix(prefix: string): Promise<void>;
 
-  /** Atomic and durable: once it resolves the object survives a crash, and no reader sees a partial object. */
+  /** Once it resolves, the object is complete and survives a crash. A repeated call must pass the same `bytes`. */
   abstract putObject(key: string, bytes: Buffer): Promise<void>;
 
   /** Rejects when no object has `key`. */
