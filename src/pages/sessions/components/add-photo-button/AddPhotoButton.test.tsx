@@ -131,12 +131,17 @@ describe("camera permission", () => {
 });
 
 describe("after Android kills the app", () => {
-  it("attaches the open camera's photo once", async () => {
+  const renderWithPendingCameraResult = async () => {
     const device = await renderTimer();
     const { imagePicker } = device.services;
     jest.spyOn(imagePicker, "takePhoto").mockImplementation(createPendingPromise);
     await openCamera();
     imagePicker.setPendingResult([{}]);
+    return device;
+  };
+
+  it("attaches the open camera's photo once", async () => {
+    const device = await renderWithPendingCameraResult();
 
     await relaunchApp(device);
     await relaunchApp(device);
@@ -145,11 +150,7 @@ describe("after Android kills the app", () => {
   });
 
   it("resumes the session with the camera's photo in it", async () => {
-    const device = await renderTimer();
-    const { imagePicker } = device.services;
-    jest.spyOn(imagePicker, "takePhoto").mockImplementation(createPendingPromise);
-    await openCamera();
-    imagePicker.setPendingResult([{}]);
+    const device = await renderWithPendingCameraResult();
 
     await relaunchApp(device);
 
